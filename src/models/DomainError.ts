@@ -1,0 +1,33 @@
+import type { BreedingErrorCode } from './breeding/errorCodes';
+import type { FoalingErrorCode } from './foaling/errorCodes';
+import type { HorsesErrorCode } from './horses/errorCodes';
+
+/** Each code is also the translation key of its message, so the compiler rejects a code without a message. */
+export type ErrorCode =
+  | 'common:errors.recordNotFound'
+  | 'common:errors.futureDate'
+  | 'common:errors.databaseTooNew'
+  | 'common:errors.required'
+  | BreedingErrorCode
+  | FoalingErrorCode
+  | HorsesErrorCode;
+
+export interface DomainErrorDetails {
+  /** The input field at fault. An editor shows the message beside it. */
+  field?: string;
+  /** Interpolation values of the translated message. */
+  values?: Record<string, string | number>;
+}
+
+/** A refusal that the user can act on. `message` is for developers; the UI translates `code`. */
+export class DomainError extends Error {
+  readonly code: ErrorCode;
+  readonly details: DomainErrorDetails;
+
+  constructor(code: ErrorCode, message: string, details: DomainErrorDetails = {}) {
+    super(message);
+    this.name = 'DomainError';
+    this.code = code;
+    this.details = details;
+  }
+}

@@ -1,0 +1,8 @@
+export type HorsesErrorCode =
+  | 'horses:errors.ancestryCycle'
+  | 'horses:errors.sireIsMare'
+  | 'horses:errors.damIsNotMare'
+  | 'horses:errors.parentNotOlder'
+  | 'horses:errors.offspringNotYounger'
+  | 'horses:errors.sexHasRecords'
+  | 'horses:errors.invalidBirthYear';

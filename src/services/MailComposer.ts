@@ -1,0 +1,9 @@
+export interface MailDraft {
+  recipient: string;
+  subject: string;
+  body: string;
+}
+
+export interface MailComposer {
+  openDraft: (draft: MailDraft) => Promise<'opened' | 'unavailable'>;
+}
