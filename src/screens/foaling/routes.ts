@@ -1,0 +1,4 @@
+export type FoalingRoutes = {
+  Foaling: { foalingId: string };
+  DiaryEntryEditor: { foalingId: string; entryId?: string; initialTime?: string };
+};

@@ -1,0 +1,10 @@
+import type { HorseDraft } from '@/models/horses/horseForm';
+
+export type HorseSection = 'profile' | 'breeding' | 'offspring';
+
+export type HorsesRoutes = {
+  HorseDetail: { horseId: string; section?: HorseSection };
+  HorseEditor: HorseDraft;
+  ArchiveEditor: { horseId: string };
+  ImageViewer: { path: string; title: string };
+};

@@ -1,0 +1,32 @@
+import { type NavigatorScreenParams, type RouteProp, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { BreedingRoutes } from './breeding/routes';
+import type { FoalingRoutes } from './foaling/routes';
+import type { HorsesRoutes } from './horses/routes';
+
+export type TabRoutes = {
+  Horses: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+} & HorsesRoutes &
+  BreedingRoutes &
+  FoalingRoutes;
+
+export interface RouteProps<RouteName extends keyof StackRoutes> {
+  route: RouteProp<StackRoutes, RouteName>;
+}
+
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
+
+export function useStackNavigation(): StackNavigation {
+  return useNavigation<StackNavigation>();
+}
+
+/** Goes back, and skips the screen below if it is `routeName`, whose record was just deleted. */
+export function popPastRoute(navigation: StackNavigation, routeName: keyof StackRoutes): void {
+  navigation.pop(navigation.getState().routes.at(-2)?.name === routeName ? 2 : 1);
+}
