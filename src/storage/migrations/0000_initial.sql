@@ -72,6 +72,179 @@ CREATE TABLE `pregnancyReadings` (
 );
 --> statement-breakpoint
 CREATE INDEX `pregnancyReadings_covering` ON `pregnancyReadings` (`coveringId`,`measuredAt`);--> statement-breakpoint
+CREATE TABLE `geneticTests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`condition` text NOT NULL,
+	`result` text NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `geneticTests_horse_condition` ON `geneticTests` (`horseId`,`condition`);--> statement-breakpoint
+CREATE TABLE `handlingNotes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`date` text NOT NULL,
+	`text` text NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `handlingNotes_horse` ON `handlingNotes` (`horseId`,`date`);--> statement-breakpoint
+CREATE TABLE `healthRecords` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`date` text NOT NULL,
+	`kind` text NOT NULL,
+	`product` text,
+	`dose` text,
+	`withdrawalDays` integer,
+	`notes` text NOT NULL,
+	`nextDue` text,
+	`dueState` text,
+	`previousRecordId` text,
+	`batchId` text,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`previousRecordId`) REFERENCES `healthRecords`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `healthRecords_horse` ON `healthRecords` (`horseId`,`date`);--> statement-breakpoint
+CREATE INDEX `healthRecords_date` ON `healthRecords` (`date`);--> statement-breakpoint
+CREATE INDEX `healthRecords_product` ON `healthRecords` (`kind`,`product`,`date`) WHERE product IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `healthRecords_previous` ON `healthRecords` (`previousRecordId`);--> statement-breakpoint
+CREATE INDEX `healthRecords_batch` ON `healthRecords` (`batchId`) WHERE batchId IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `healthRecords_open` ON `healthRecords` (`nextDue`,`horseId`) WHERE dueState = 'open';--> statement-breakpoint
+CREATE TABLE `measurements` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`date` text NOT NULL,
+	`weightKg` real,
+	`heightCm` real,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `measurements_horse` ON `measurements` (`horseId`,`date`);--> statement-breakpoint
+CREATE TABLE `planItems` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`coveringId` text,
+	`kind` text NOT NULL,
+	`templateKey` text,
+	`title` text,
+	`dueDate` text NOT NULL,
+	`state` text NOT NULL,
+	`isMoved` integer NOT NULL,
+	`doneDate` text,
+	`healthRecordId` text,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`coveringId`) REFERENCES `coverings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`healthRecordId`) REFERENCES `healthRecords`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `planItems_horse` ON `planItems` (`horseId`,`coveringId`);--> statement-breakpoint
+CREATE INDEX `planItems_covering` ON `planItems` (`coveringId`);--> statement-breakpoint
+CREATE INDEX `planItems_healthRecord` ON `planItems` (`healthRecordId`);--> statement-breakpoint
+CREATE INDEX `planItems_open` ON `planItems` (`dueDate`,`horseId`) WHERE state = 'open';--> statement-breakpoint
+CREATE TABLE `showResults` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`date` text NOT NULL,
+	`showName` text NOT NULL,
+	`discipline` text NOT NULL,
+	`className` text,
+	`placing` integer,
+	`placingType` text NOT NULL,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `showResults_horse` ON `showResults` (`horseId`,`date`);--> statement-breakpoint
+CREATE TABLE `trainingRecords` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`date` text NOT NULL,
+	`type` text NOT NULL,
+	`customName` text,
+	`durationMin` integer,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `trainingRecords_horse` ON `trainingRecords` (`horseId`,`date`);--> statement-breakpoint
+CREATE TABLE `transactions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`type` text NOT NULL,
+	`category` text NOT NULL,
+	`amount` integer NOT NULL,
+	`currency` text NOT NULL,
+	`horseId` text,
+	`horseName` text,
+	`contractId` text,
+	`isDeposit` integer NOT NULL,
+	`counterparty` text,
+	`documentNo` text,
+	`note` text NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`contractId`) REFERENCES `contracts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `transactions_date` ON `transactions` (`date`);--> statement-breakpoint
+CREATE INDEX `transactions_horse` ON `transactions` (`horseId`,`date`);--> statement-breakpoint
+CREATE INDEX `transactions_contract` ON `transactions` (`contractId`);--> statement-breakpoint
+CREATE TABLE `contracts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`horseId` text,
+	`waitingEntryId` text,
+	`reservationId` text,
+	`buyerName` text NOT NULL,
+	`buyerContact` text,
+	`buyerAddress` text,
+	`price` integer NOT NULL,
+	`deposit` integer,
+	`currency` text NOT NULL,
+	`signedDate` text NOT NULL,
+	`handoverDate` text,
+	`cancelledDate` text,
+	`language` text NOT NULL,
+	`terms` text NOT NULL,
+	`horseName` text NOT NULL,
+	`horseSex` text NOT NULL,
+	`horseIsFoal` integer NOT NULL,
+	`horseBreedCode` text,
+	`horseColour` text,
+	`horseBirthDate` text,
+	`horseMicrochip` text,
+	`horseRegistrationNo` text,
+	`horseSireName` text,
+	`horseDamName` text,
+	`sellerStableName` text,
+	`sellerOwnerName` text,
+	`sellerAddress` text,
+	`sellerContact` text,
+	`sellerTaxNumber` text,
+	`sellerBankAccount` text,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`waitingEntryId`) REFERENCES `waitingEntries`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`reservationId`) REFERENCES `contracts`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `contracts_horse` ON `contracts` (`horseId`);--> statement-breakpoint
+CREATE INDEX `contracts_waitingEntry` ON `contracts` (`waitingEntryId`);--> statement-breakpoint
+CREATE INDEX `contracts_reservation` ON `contracts` (`reservationId`);--> statement-breakpoint
+CREATE TABLE `waitingEntries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`personName` text NOT NULL,
+	`contact` text,
+	`wish` text NOT NULL,
+	`addedAt` text NOT NULL,
+	`position` integer NOT NULL,
+	`foalId` text,
+	`foalName` text,
+	FOREIGN KEY (`foalId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `waitingEntries_foal` ON `waitingEntries` (`foalId`);--> statement-breakpoint
 CREATE TABLE `births` (
 	`id` text PRIMARY KEY NOT NULL,
 	`foalingId` text NOT NULL,

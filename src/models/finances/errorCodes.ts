@@ -1,0 +1,1 @@
+export type FinancesErrorCode = 'finances:errors.contractOfOtherHorse';

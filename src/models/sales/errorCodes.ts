@@ -1,0 +1,1 @@
+export type SalesErrorCode = 'sales:errors.depositAbovePrice' | 'sales:errors.hasActiveContract';
