@@ -1,6 +1,7 @@
 import type { HorseDraft } from '@/models/horses/horseForm';
 
-export type HorseSection = 'profile' | 'breeding' | 'offspring';
+export type HorseSection =
+  'profile' | 'foal' | 'breeding' | 'health' | 'measurements' | 'training' | 'shows' | 'offspring';
 
 export type HorsesRoutes = {
   HorseDetail: { horseId: string; section?: HorseSection };

@@ -2,6 +2,11 @@ import type { ComponentType } from 'react';
 
 import type { HorseDetail } from '@/models/horses/horseDetail';
 import { BreedingSection } from '@/screens/breeding/BreedingSection';
+import { FoalSection } from '@/screens/care/foal/FoalSection';
+import { HealthSection } from '@/screens/care/health/HealthSection';
+import { MeasurementsSection } from '@/screens/care/measurements/MeasurementsSection';
+import { ShowsSection } from '@/screens/care/shows/ShowsSection';
+import { TrainingSection } from '@/screens/care/training/TrainingSection';
 
 import type { HorseSection } from '../routes';
 import { OffspringSection } from './OffspringSection';
@@ -15,7 +20,13 @@ interface SectionDefinition {
 
 const SECTIONS: readonly SectionDefinition[] = [
   { name: 'profile', Content: ProfileSection },
+  // The status outlives the foal flag, so a grown foal keeps this section.
+  { name: 'foal', Content: FoalSection, appliesTo: (horse) => horse.foalStatus !== null },
   { name: 'breeding', Content: BreedingSection, appliesTo: (horse) => horse.sex === 'mare' },
+  { name: 'health', Content: HealthSection },
+  { name: 'measurements', Content: MeasurementsSection },
+  { name: 'training', Content: TrainingSection },
+  { name: 'shows', Content: ShowsSection },
   { name: 'offspring', Content: OffspringSection },
 ];
 

@@ -4,6 +4,7 @@ import { getCoveringStatus } from '@/models/breeding/covering';
 import { applyImpliedOutcomes } from '@/models/breeding/coveringOutcomes';
 import { DomainError } from '@/models/DomainError';
 import type { Session } from '@/storage/database';
+import { syncPregnancyPlans } from '@/storage/repositories/care/syncPlans';
 import { saveRow } from '@/storage/rows';
 import { coverings } from '@/storage/schema';
 
@@ -26,4 +27,5 @@ export async function syncCoverings(session: Session, mareId: string): Promise<v
   for (const { id, ...values } of applyImpliedOutcomes(storedCoverings)) {
     if (getCoveringStatus(values) !== storedStatuses.get(id)) await saveRow(session, coverings, id, values);
   }
+  await syncPregnancyPlans(session, mareId);
 }

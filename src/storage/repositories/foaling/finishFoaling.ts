@@ -9,6 +9,7 @@ import { HORSE_INPUT_DEFAULTS } from '@/models/horses/horse';
 import type { Database, Session } from '@/storage/database';
 import { setCoveringOutcome } from '@/storage/repositories/breeding/coveringOutcomes';
 import { getCovering } from '@/storage/repositories/breeding/coverings';
+import { startFoalPlan } from '@/storage/repositories/care/syncPlans';
 import { getHorse, saveHorse, updateHorseColumns } from '@/storage/repositories/horses/horses';
 import { births, foalings } from '@/storage/schema';
 
@@ -47,10 +48,11 @@ async function createFoalFromBirth(
     isFoal: true,
   });
   await session.orm.update(births).set({ foalId }).where(eq(births.id, birth.id));
+  await startFoalPlan(session, foalId);
   return foalId;
 }
 
-/** Creates the live foals, once, and sets the covering to `foaled`. Returns the ids of the foals. */
+/** Creates the live foals with their plans, once, and sets the covering to `foaled`. Returns the ids of the foals. */
 export function finishFoaling(
   database: Database,
   foalingId: string,

@@ -9,6 +9,7 @@ import {
 } from '@/models/horses/horse';
 import { assertNotInFuture } from '@/models/validation';
 import type { Database } from '@/storage/database';
+import { syncFoalPlan } from '@/storage/repositories/care/syncPlans';
 import { getRow, requireRow, saveRow } from '@/storage/rows';
 import { horses } from '@/storage/schema';
 
@@ -28,7 +29,7 @@ export function saveHorse(database: Database, input: HorseInput, horseId?: strin
     if (storedHorse) await assertRecordsStayValid(session, storedHorse, values);
 
     const now = session.getNow();
-    return saveRow(session, horses, horseId, {
+    const id = await saveRow(session, horses, horseId, {
       ...values,
       sireName: values.sireId ? null : values.sireName,
       damName: values.damId ? null : values.damName,
@@ -37,6 +38,8 @@ export function saveHorse(database: Database, input: HorseInput, horseId?: strin
       createdAt: storedHorse?.createdAt ?? now,
       updatedAt: now,
     });
+    if (storedHorse && storedHorse.birthDate !== values.birthDate) await syncFoalPlan(session, id);
+    return id;
   });
 }
 

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/lists/ListRow';
+import { formatPlacing } from '@/i18n/careLabels';
+import { joinFacts } from '@/i18n/formatters';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+import { isWin, type ShowResult } from '@/models/care/showResult';
+import { useStackNavigation } from '@/screens/routes';
+import { SPACING } from '@/theme/tokens';
+
+function Placing({ result }: { result: ShowResult }): ReactElement | null {
+  const localization = useLocalization();
+  const label = formatPlacing(localization, result);
+  if (label === null) return null;
+  if (!isWin(result)) return <AppText variant="label">{label}</AppText>;
+  return (
+    <View role="img" aria-label={localization.t('care:shows.goldBadge', { result: label })} style={styles.badge}>
+      <Badge tone="gold" icon="seal" label={label} />
+    </View>
+  );
+}
+
+export function ShowResultRow({ result }: { result: ShowResult }): ReactElement {
+  const { id, horseId, showName, date, discipline, className, notes } = result;
+  const { t, formatDate } = useLocalization();
+  const navigation = useStackNavigation();
+  return (
+    <ListRow
+      tile={isWin(result) ? { icon: 'trophy', tone: 'warning' } : { icon: 'flag-checkered', tone: 'neutral' }}
+      title={showName}
+      subtitle={joinFacts(formatDate(date), t(`care:shows.disciplines.${discipline}`), className, notes)}
+      onPress={() => navigation.navigate('ShowResultEditor', { horseId, recordId: id })}
+    >
+      <Placing result={result} />
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { marginTop: SPACING.xs },
+});

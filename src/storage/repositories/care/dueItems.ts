@@ -1,0 +1,97 @@
+import { eq } from 'drizzle-orm';
+
+import type { DueItem, DueItemKey } from '@/models/care/dueItem';
+import type { Treatment } from '@/models/care/healthRecord';
+import type { IsoDate } from '@/models/dates';
+import { DomainError } from '@/models/DomainError';
+import type { Database, Session } from '@/storage/database';
+import { queryRows } from '@/storage/rows';
+import { healthRecords } from '@/storage/schema';
+
+import { getHealthRecord, saveHealthRecord, syncDueStates } from './healthRecords';
+import { completePlanItem, getPlanItem, reopenPlanItem, savePlanItem, skipPlanItem } from './planItems';
+
+const MAX_DATE = '9999-12-31';
+
+// Both partial indexes hold open rows only. INDEXED BY makes the query fail rather than scan the history.
+const DUE_ITEMS_SQL = `
+  SELECT json_object('source', source, 'id', due.id, 'horseId', horseId, 'horseName', horses.name, 'dueDate', dueDate,
+    'kind', kind, 'title', title, 'templateKey', templateKey, 'coveringId', coveringId)
+  FROM (
+    SELECT 'healthRecord' AS source, id, horseId, nextDue AS dueDate, kind,
+      CASE WHEN kind NOT IN ('deworming', 'farrier') THEN product END AS title, NULL AS templateKey, NULL AS coveringId
+    FROM healthRecords INDEXED BY healthRecords_open
+    WHERE dueState = 'open' AND nextDue <= ?1 AND (?2 IS NULL OR horseId = ?2)
+    UNION ALL
+    SELECT 'planItem', id, horseId, dueDate, kind, title, templateKey, coveringId
+    FROM planItems INDEXED BY planItems_open
+    WHERE state = 'open' AND dueDate <= ?1 AND (?2 IS NULL OR horseId = ?2)
+  ) AS due
+  CROSS JOIN horses ON horses.id = due.horseId
+  WHERE horses.archiveDate IS NULL AND NOT horses.isPedigreeOnly
+  ORDER BY dueDate, horses.name, kind`;
+
+/** Lists the open next-due dates and plan items of the stable's current horses, earliest first. `endDate` is inclusive. */
+export function listDueItems(
+  database: Database,
+  { horseId, endDate = MAX_DATE }: { horseId?: string; endDate?: IsoDate } = {},
+): Promise<DueItem[]> {
+  return database.read(async (session) => {
+    const rows = await queryRows<[json: string]>(session, DUE_ITEMS_SQL, [endDate, horseId ?? null]);
+    return rows.map(([json]) => JSON.parse(json) as DueItem);
+  });
+}
+
+async function setDueState(session: Session, recordId: string, dueState: 'open' | 'dismissed'): Promise<void> {
+  const record = await getHealthRecord(session, recordId);
+  if (record.nextDue === null) return;
+  await session.orm.update(healthRecords).set({ dueState }).where(eq(healthRecords.id, recordId));
+  await syncDueStates(session, record);
+}
+
+async function moveNextDue(session: Session, recordId: string, nextDue: IsoDate): Promise<void> {
+  const record = await getHealthRecord(session, recordId);
+  if (nextDue <= record.date) {
+    throw new DomainError(
+      'care:errors.nextDueNotAfterDate',
+      `Expected nextDue after ${record.date}, received ${nextDue}`,
+    );
+  }
+  await saveHealthRecord(session, { ...record, nextDue }, recordId);
+}
+
+/** Marks the item done by `treatment`. Returns the id of the new health record, or null if the item needs none. */
+export function completeDueItem(
+  database: Database,
+  { source, id }: DueItemKey,
+  treatment: Treatment,
+): Promise<string | null> {
+  return database.write(async (session) => {
+    if (source === 'planItem') return completePlanItem(session, id, treatment);
+    const previousRecord = await getHealthRecord(session, id);
+    const recordId = await saveHealthRecord(session, { ...treatment, horseId: previousRecord.horseId });
+    await session.orm.update(healthRecords).set({ previousRecordId: id }).where(eq(healthRecords.id, recordId));
+    await syncDueStates(session, previousRecord);
+    return recordId;
+  });
+}
+
+export function moveDueItem(database: Database, { source, id }: DueItemKey, dueDate: IsoDate): Promise<void> {
+  return database.write(async (session) => {
+    if (source === 'planItem') await savePlanItem(session, { ...(await getPlanItem(session, id)), dueDate }, id);
+    else await moveNextDue(session, id, dueDate);
+  });
+}
+
+export function skipDueItem(database: Database, { source, id }: DueItemKey): Promise<void> {
+  return database.write((session) =>
+    source === 'planItem' ? skipPlanItem(session, id) : setDueState(session, id, 'dismissed'),
+  );
+}
+
+/** Undoes `skipDueItem`. For a plan item it also undoes `completeDueItem`. */
+export function reopenDueItem(database: Database, { source, id }: DueItemKey): Promise<void> {
+  return database.write((session) =>
+    source === 'planItem' ? reopenPlanItem(session, id) : setDueState(session, id, 'open'),
+  );
+}
