@@ -22,6 +22,7 @@ import { calculateFoalingDates, getGestationStartDate } from '@/models/breeding/
 import { listAvailableStallions } from '@/models/horses/horseList';
 import { HorseCaption } from '@/screens/horses/HorseCaption';
 import { HorseField } from '@/screens/horses/HorseField';
+import { MatingNotices } from '@/screens/pedigree/MatingNotices';
 import { popPastRoute, type RouteProps, useStackNavigation } from '@/screens/routes';
 
 function CoveringForm({
@@ -39,8 +40,10 @@ function CoveringForm({
   const stallionName = useController({ control, name: 'stallionName' }).field;
   const donorMareName = useController({ control, name: 'donorMareName' }).field;
   const [date, method, typedEmbryoAge] = useWatch({ control, name: ['date', 'method', 'embryoAgeDays'] });
+  const [stallionId, donorMareId] = useWatch({ control, name: ['stallionId', 'donorMareId'] });
 
   const isTransfer = method === 'embryoTransfer';
+  const damId = isTransfer ? donorMareId : initialValues.mareId;
   const parsedEmbryoAge = coveringSchema.shape.embryoAgeDays.safeParse(typedEmbryoAge);
   const embryoAgeDays = isTransfer ? (parsedEmbryoAge.data ?? null) : null;
   const { dueDate } = calculateFoalingDates(getGestationStartDate({ date, embryoAgeDays }));
@@ -105,6 +108,7 @@ function CoveringForm({
           unit={t('common:units.days')}
         />
       )}
+      {stallionId !== null && damId !== null && <MatingNotices sireId={stallionId} damId={damId} />}
       <TextField control={control} name="notes" label={t('common:fields.notes')} multiline />
     </EditorScreen>
   );

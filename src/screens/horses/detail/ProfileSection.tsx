@@ -10,6 +10,8 @@ import { formatBirthDate, formatBreed, formatColour, formatSex } from '@/i18n/ho
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { ParentRole } from '@/models/horses/horse';
 import type { HorseDetail } from '@/models/horses/horseDetail';
+import { HorseBalanceSection } from '@/screens/finances/HorseBalanceSection';
+import { GeneticTestsSection } from '@/screens/pedigree/GeneticTestsSection';
 import { useStackNavigation } from '@/screens/routes';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -51,7 +53,10 @@ export function ProfileSection({ horse }: { horse: HorseDetail }): ReactElement 
           { label: t('common:fields.notes'), value: horse.notes },
         ]}
       />
-      <Section title={t('horses:groups.pedigree')}>
+      <Section
+        title={t('horses:groups.pedigree')}
+        action={{ label: t('pedigree:chart.open'), onPress: () => navigation.push('Pedigree', { horseId: horse.id }) }}
+      >
         <FactsOrHint facts={[getParentFact('sire'), getParentFact('dam')]} hint={t('horses:profile.noParents')} />
       </Section>
       <Section title={t('horses:groups.identification')}>
@@ -64,6 +69,8 @@ export function ProfileSection({ horse }: { horse: HorseDetail }): ReactElement 
           ]}
         />
       </Section>
+      <GeneticTestsSection horseId={horse.id} />
+      <HorseBalanceSection horse={horse} />
     </ScrollContent>
   );
 }

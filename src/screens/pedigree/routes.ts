@@ -1,0 +1,5 @@
+export type PedigreeRoutes = {
+  Pedigree: { horseId: string };
+  MatingPlanner: { mareId?: string; stallionId?: string };
+  GeneticTestsEditor: { horseId: string };
+};
