@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { InterfaceProviders } from '@/components/InterfaceProviders';
 import { ErrorBoundary } from '@/components/states/ErrorBoundary';
+import { useAutomaticBackups } from '@/hooks/backup';
 import { DatabaseContext } from '@/hooks/database';
 import { SettingsContext, useStoredSettings } from '@/hooks/settings';
 import { type ReadyStartup, useI18nInstance, useStartup } from '@/hooks/startup';
@@ -21,6 +22,7 @@ function StartedApp({ startup }: { startup: ReadyStartup }): ReactElement {
   const { logger } = useServices();
   const settings = useStoredSettings(startup.settings);
   const i18n = useI18nInstance(startup.i18n, settings.language);
+  useAutomaticBackups();
   return (
     <SettingsContext value={settings}>
       <InterfaceProviders i18n={i18n} textSize={settings.textSize}>
@@ -51,17 +53,17 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            {startup.status === 'ready' ? (
-              <DatabaseContext value={startup.database}>
-                <QueryClientProvider client={startup.queryClient}>
+            <QueryClientProvider client={startup.queryClient}>
+              {startup.status === 'ready' ? (
+                <DatabaseContext value={startup.database}>
                   <StartedApp startup={startup} />
-                </QueryClientProvider>
-              </DatabaseContext>
-            ) : (
-              <InterfaceProviders i18n={startup.i18n} textSize="normal">
-                <StartupFailureScreen error={startup.error} onRetry={retryStartup} />
-              </InterfaceProviders>
-            )}
+                </DatabaseContext>
+              ) : (
+                <InterfaceProviders i18n={startup.i18n} textSize="normal">
+                  <StartupFailureScreen error={startup.error} onRetry={retryStartup} />
+                </InterfaceProviders>
+              )}
+            </QueryClientProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

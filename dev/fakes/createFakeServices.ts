@@ -1,6 +1,7 @@
 import type { Services } from '@/services/Services';
 
 import { createFakeDialogService } from './fakeDialogService';
+import { createFakeExternalBackupStore } from './fakeExternalBackupStore';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFaultInjector } from './faultInjector';
 import { createMemoryFileStore } from './memoryFileStore';
@@ -35,6 +36,7 @@ export function createFakeServices(now = '2026-01-23T10:00') {
     clock: createFakeClock(now),
     datePicker: createFakeDatePicker(),
     dialogService: createFakeDialogService(),
+    externalBackupStore: createFakeExternalBackupStore(fileStore, faults),
     filePicker: createFakeFilePicker(fileStore),
     fileStore,
     haptics: createFakeHaptics(),

@@ -29,14 +29,58 @@ function createConnection(database: SqlJsDatabase, faults: FaultInjector): SqlCo
   };
 }
 
+function createDisposableConnection(database: SqlJsDatabase, faults: FaultInjector): SqlConnection {
+  return { ...createConnection(database, faults), close: async () => database.close() };
+}
+
+function queryFirstColumn(database: SqlJsDatabase, sql: string): string[] {
+  return database.exec(sql).flatMap(({ values }) => values.map(([value]) => String(value)));
+}
+
+/** Copies the committed rows. `export()` cannot be used: it reopens `source`, which ends its transaction. */
+function copyCommittedRows(source: SqlJsDatabase, target: SqlJsDatabase): void {
+  target.run(
+    'ATTACH ? AS source',
+    queryFirstColumn(source, "SELECT file FROM pragma_database_list WHERE name = 'main'"),
+  );
+  for (const tableName of queryFirstColumn(target, "SELECT name FROM source.sqlite_schema WHERE type = 'table'")) {
+    target.run(`CREATE TABLE main."${tableName}" AS SELECT * FROM source."${tableName}" ORDER BY rowid`);
+  }
+  const [userVersion] = queryFirstColumn(target, 'PRAGMA source.user_version');
+  target.run(`PRAGMA main.user_version = ${userVersion}; DETACH source`);
+}
+
 /** Real SQLite, compiled to WebAssembly. */
 export function createMemorySqlDriver(faults: FaultInjector): SqlDriver {
   let database: SqlJsDatabase | undefined;
+
+  async function createEmptyDatabase(): Promise<SqlJsDatabase> {
+    return new (await sqlJsPromise).Database();
+  }
+
   return {
     async openConnection() {
       faults.checkOperation('openConnection');
-      database ??= new (await sqlJsPromise).Database();
+      database ??= await createEmptyDatabase();
       return createConnection(database, faults);
+    },
+    async openSnapshot() {
+      faults.checkOperation('openSnapshot');
+      const snapshot = await createEmptyDatabase();
+      if (database) copyCommittedRows(database, snapshot);
+      return createDisposableConnection(snapshot, faults);
+    },
+    async openScratchDatabase() {
+      faults.checkOperation('openScratchDatabase');
+      return createDisposableConnection(await createEmptyDatabase(), faults);
+    },
+    async archiveDatabase(archiveName) {
+      faults.checkOperation(`archiveDatabase ${archiveName}`);
+      const archivedDatabase = database;
+      database = undefined;
+      return async () => {
+        database = archivedDatabase;
+      };
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Clipboard } from '@/services/Clipboard';
 import type { FilePicker } from '@/services/FilePicker';
-import { type FileStore, TEMPORARY_DIRECTORY } from '@/services/FileStore';
+import { type FileStore, getBaseName, TEMPORARY_DIRECTORY } from '@/services/FileStore';
 import type { MailComposer, MailDraft } from '@/services/MailComposer';
 import type { ShareSheet } from '@/services/ShareSheet';
 
@@ -33,7 +33,7 @@ export function createFakeShareSheet(
     sharedFiles,
     async shareFile(path, mimeType) {
       sharedFiles.push({
-        name: path.slice(path.lastIndexOf('/') + 1),
+        name: getBaseName(path),
         mimeType,
         bytes: await fileStore.readBytes(path),
       });

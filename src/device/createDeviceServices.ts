@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { Services } from '@/services/Services';
 
@@ -8,14 +8,16 @@ import appConfig from '../../app.json';
 import { deviceDatePicker } from './datePicker';
 import { getDeviceLocale } from './deviceLocale';
 import { deviceDialogService } from './dialogService';
+import { createDirectoryBackupStore } from './directoryBackupStore';
 import { createDeviceFilePicker } from './filePicker';
 import { deviceFileStore } from './fileStore';
 import { deviceHaptics } from './haptics';
+import { createIcloudBackupStore } from './icloudBackupStore';
 import { deviceLogger } from './logger';
 import { deviceMailComposer } from './mailComposer';
 import { createDevicePhotoPicker } from './photoPicker';
 import { createDeviceShareSheet } from './shareSheet';
-import { deviceSqlDriver } from './sqlDriver';
+import { createDeviceSqlDriver } from './sqlDriver';
 import { deviceWakeLock } from './wakeLock';
 
 /** `getVersion` is a parameter because react-native-device-info throws on import outside a native build. */
@@ -27,6 +29,10 @@ export function createDeviceServices(getVersion: () => string): Services {
     clock: { getNow: () => new Date() },
     datePicker: deviceDatePicker,
     dialogService: deviceDialogService,
+    externalBackupStore:
+      Platform.OS === 'ios'
+        ? createIcloudBackupStore(deviceFileStore)
+        : createDirectoryBackupStore({ fileStore: deviceFileStore, logger: deviceLogger }),
     filePicker: createDeviceFilePicker(deviceFileStore, idGenerator),
     fileStore: deviceFileStore,
     haptics: deviceHaptics,
@@ -36,7 +42,7 @@ export function createDeviceServices(getVersion: () => string): Services {
     mailComposer: deviceMailComposer,
     photoPicker: createDevicePhotoPicker(deviceFileStore, idGenerator),
     shareSheet: createDeviceShareSheet(deviceFileStore),
-    sqlDriver: deviceSqlDriver,
+    sqlDriver: createDeviceSqlDriver(deviceFileStore),
     wakeLock: deviceWakeLock,
   };
 }

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
 import { useEffect, useState } from 'react';
 
@@ -23,7 +23,7 @@ export interface ReadyStartup {
   settings: Settings;
 }
 
-type Startup = ReadyStartup | { status: 'failed'; i18n: i18n; error: unknown };
+type Startup = ReadyStartup | { status: 'failed'; i18n: i18n; queryClient: QueryClient; error: unknown };
 
 async function startApp(services: Services): Promise<Startup> {
   const { appInfo, logger } = services;
@@ -40,7 +40,11 @@ async function startApp(services: Services): Promise<Startup> {
   } catch (error) {
     logger.logError('Startup', error);
     await Promise.allSettled(database ? [database.close()] : []);
-    return { status: 'failed', i18n: await createI18n(language), error };
+    // The failure screen queries the list of backups.
+    const queryClient = new QueryClient({
+      defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 0 } },
+    });
+    return { status: 'failed', i18n: await createI18n(language), queryClient, error };
   }
 }
 

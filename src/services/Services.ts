@@ -1,4 +1,5 @@
 import type { AppInfo } from './AppInfo';
+import type { ExternalBackupStore } from './BackupStore';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import { createRequiredContext } from './createRequiredContext';
@@ -23,6 +24,7 @@ export interface Services {
   clock: Clock;
   datePicker: DatePicker;
   dialogService: DialogService;
+  externalBackupStore: ExternalBackupStore;
   filePicker: FilePicker;
   fileStore: FileStore;
   haptics: Haptics;

@@ -4,6 +4,8 @@ import { getLocalDate, type Instant, type IsoDate } from '@/models/dates';
 import type { Services } from '@/services/Services';
 import type { SqlConnection, SqlValue } from '@/services/SqlDriver';
 
+import { createOperationQueue } from './operationQueue';
+
 /** The first argument of every repository function. Operations run one at a time, in call order. */
 export interface Database {
   read: <Result>(operation: (session: Session) => Promise<Result>) => Promise<Result>;
@@ -64,13 +66,7 @@ export async function runTransaction<Result>(
 export function createDatabase(connection: SqlConnection, services: DatabaseServices): RootDatabase {
   const session = createSession(connection, services);
   const commitListeners = new Set<() => void>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
+  const enqueueOperation = createOperationQueue();
 
   return {
     read: (operation) => enqueueOperation(() => operation(session)),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +13,7 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import { addCalendarMonths } from '@/models/dates';
 import { HORSE_INPUT_DEFAULTS } from '@/models/horses/horse';
 import type { HorseListItem } from '@/models/horses/horseList';
+import { RestoreChooser } from '@/screens/backup/RestoreChooser';
 import { HorseCard } from '@/screens/horses/HorseCard';
 import { AppearanceControls } from '@/screens/settings/AppearanceControls';
 import { LIGHT_PALETTE } from '@/theme/palette';
@@ -38,6 +39,9 @@ export function OnboardingScreen(): ReactElement {
   const updateSettings = useUpdateSettings();
   const { runAction } = useAction();
   const { primary, onPrimary, tones } = LIGHT_PALETTE;
+  const [isRestoring, setIsRestoring] = useState(false);
+
+  if (isRestoring) return <RestoreChooser onClose={() => setIsRestoring(false)} />;
   return (
     <SafeScreen>
       <ScrollContent>
@@ -62,6 +66,12 @@ export function OnboardingScreen(): ReactElement {
           label={t('common:onboarding.start')}
           onPress={() => runAction(() => updateSettings({ isOnboarded: true }))}
         />
+        <Button
+          variant="text"
+          size="small"
+          label={t('backup:actions.restoreFromBackup')}
+          onPress={() => setIsRestoring(true)}
+        />
       </View>
     </SafeScreen>
   );
@@ -70,5 +80,5 @@ export function OnboardingScreen(): ReactElement {
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', paddingTop: SPACING.xxl, paddingBottom: SPACING.md },
   logo: { borderRadius: 30, padding: 14, marginBottom: SPACING.md },
-  actions: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  actions: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -3,22 +3,20 @@ import { getPhotoFiles, type PhotoFiles } from '@/models/horses/photo';
 import type { Database } from '@/storage/database';
 import { getHorse, saveHorse, updateHorseColumns } from '@/storage/repositories/horses/horses';
 
-import { deleteUnreferencedFiles, type FileServices } from './storedFiles';
+import { deleteUnreferencedFiles, type FileServices, runWithStoredFilesLock } from './storedFiles';
 
 export const PHOTO_DIRECTORY = 'photos';
+
+type HorseWithPhoto = HorseInput & { photo: PhotoFiles | null };
 
 function listPaths(photo: PhotoFiles | null): string[] {
   return photo ? [photo.photoPath, photo.thumbnailPath] : [];
 }
 
-/**
- * Saves a horse with `photo`: its stored photo, a newly picked one, or null. New files are complete before the
- * commit and old ones are deleted after it, so a row never refers to a missing file. Returns the horse's id.
- */
-export async function saveHorseWithPhoto(
+async function saveRowAndFiles(
   database: Database,
   services: FileServices,
-  { photo, ...input }: HorseInput & { photo: PhotoFiles | null },
+  { photo, ...input }: HorseWithPhoto,
   horseId?: string,
 ): Promise<string> {
   const oldPhoto = horseId === undefined ? null : getPhotoFiles(await getHorse(database, horseId));
@@ -43,4 +41,17 @@ export async function saveHorseWithPhoto(
     await deleteUnreferencedFiles(services, listPaths(newPhoto));
     throw error;
   }
+}
+
+/**
+ * Saves a horse with `photo`: its stored photo, a newly picked one, or null. New files are complete before the
+ * commit and old ones are deleted after it, so a row never refers to a missing file. Returns the horse's id.
+ */
+export function saveHorseWithPhoto(
+  database: Database,
+  services: FileServices,
+  input: HorseWithPhoto,
+  horseId?: string,
+): Promise<string> {
+  return runWithStoredFilesLock(services.fileStore, () => saveRowAndFiles(database, services, input, horseId));
 }

@@ -1,0 +1,47 @@
+import { useShowToast } from '@/components/overlays/ToastProvider';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { useBackupCommands } from '@/hooks/backup';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+import { BACKUP_MEDIA_TYPE } from '@/models/backup/backupFormat';
+import { useServices } from '@/services/Services';
+
+import type { BackupTask, TaskControls } from './useBackupTask';
+
+export interface SaveActions {
+  saveBackup: () => void;
+  /** Asks for a directory and saves a backup there at once. */
+  saveToNewDirectory: () => void;
+  shareBackup: () => void;
+}
+
+export function useSaveActions({ runTask }: BackupTask): SaveActions {
+  const { t } = useLocalization();
+  const { externalBackupStore, shareSheet } = useServices();
+  const { saveManualBackup, writeExportFile } = useBackupCommands();
+  const { showError, showMessage } = useDialogs();
+  const showToast = useShowToast();
+  const errorTitle = t('backup:errors.notSavedTitle');
+
+  async function saveAndReport({ reportProgress }: TaskControls): Promise<void> {
+    const { externalError } = await saveManualBackup((fraction) => reportProgress('saving', fraction));
+    if (externalError) showError(externalError, t('backup:results.savedOnDeviceOnly'));
+    else showToast(t('backup:results.saved'));
+  }
+
+  return {
+    saveBackup: () => runTask(errorTitle, saveAndReport),
+    saveToNewDirectory: () =>
+      runTask(errorTitle, async (controls) => {
+        if (await externalBackupStore.chooseDirectory?.()) await saveAndReport(controls);
+      }),
+    shareBackup: () =>
+      runTask(errorTitle, async ({ reportProgress }) => {
+        const { path, missingFileCount: count } = await writeExportFile((fraction) =>
+          reportProgress('saving', fraction),
+        );
+        reportProgress('saving', 1);
+        await shareSheet.shareFile(path, BACKUP_MEDIA_TYPE);
+        if (count > 0) showMessage(t('backup:results.missingFilesTitle'), t('backup:results.missingFiles', { count }));
+      }),
+  };
+}
