@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { createOptions } from '@/components/controls/option';
+import { OptionSheet } from '@/components/overlays/OptionSheet';
+import { useFileExport } from '@/hooks/fileExport';
+import { useFinanceCommands } from '@/hooks/finances';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+import { getYear } from '@/models/dates';
+import type { YearCount } from '@/models/finances/totals';
+
+interface YearActionsProps {
+  year: number;
+  yearCounts: readonly YearCount[];
+  onYearChange: (year: number) => void;
+}
+
+/** The year picker and the export. The export is for tax, so it holds the whole year whatever the horse filter. */
+export function YearActions({ year, yearCounts, onYearChange }: YearActionsProps): ReactElement {
+  const localization = useLocalization();
+  const { t, today } = localization;
+  const { createFinanceExport } = useFinanceCommands();
+  const { exportFile, isExporting } = useFileExport();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const recordedYears = yearCounts.map((count) => count.year);
+  const years = [...new Set([year, getYear(today), ...recordedYears])].sort((first, second) => second - first);
+  return (
+    <>
+      <Chip hasMenu label={String(year)} onPress={() => setIsPickerOpen(true)} />
+      <Button
+        variant="outline"
+        size="small"
+        icon="export-variant"
+        label={t('finances:export.button')}
+        accessibilityLabel={t('finances:export.action')}
+        isBusy={isExporting}
+        isDisabled={!recordedYears.includes(year)}
+        onPress={() => exportFile(() => createFinanceExport(localization, year))}
+      />
+      {isPickerOpen && (
+        <OptionSheet
+          label={t('finances:list.year')}
+          options={createOptions(years, String)}
+          value={year}
+          onChange={onYearChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+
+import { Section } from '@/components/layout/Section';
+import { type Fact, FactList } from '@/components/lists/FactList';
+import { formatBirthDate, formatBreed, formatColour, formatSex } from '@/i18n/horseLabels';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import type { Localization } from '@/i18n/localization';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+import type { Contract } from '@/models/sales/contract';
+import { getSnapshotHorse } from '@/models/sales/contractSnapshot';
+import { useStackNavigation } from '@/screens/routes';
+
+function joinLines(...lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+function listPartyFacts({ t }: Localization, contract: Contract): Fact[] {
+  const { sellerStableName, sellerOwnerName, sellerAddress, sellerContact } = contract;
+  return [
+    {
+      label: t('sales:groups.buyer'),
+      value: joinLines(contract.buyerName, contract.buyerAddress, contract.buyerContact),
+    },
+    {
+      label: t('sales:groups.seller'),
+      value: joinLines(sellerStableName, sellerOwnerName, sellerAddress, sellerContact),
+    },
+    { label: t('sales:detail.taxNumber'), value: contract.sellerTaxNumber },
+    { label: t('sales:detail.bankAccount'), value: contract.sellerBankAccount },
+  ];
+}
+
+function listIdentityFacts(localization: Localization, contract: Contract): Fact[] {
+  const { t } = localization;
+  const horse = getSnapshotHorse(contract);
+  return [
+    { label: t('horses:fields.sex'), value: formatSex(localization, horse) },
+    { label: t('horses:fields.breed'), value: formatBreed(localization, horse) },
+    { label: t('horses:fields.colour'), value: formatColour(localization, horse) },
+    { label: t('horses:fields.birthDate'), value: formatBirthDate(localization, horse) },
+    { label: t('horses:fields.sire'), value: horse.sireName },
+    { label: t('horses:fields.dam'), value: horse.damName },
+    { label: t('horses:fields.microchip'), value: horse.microchip },
+    { label: t('horses:fields.registrationNo'), value: horse.registrationNo },
+  ];
+}
+
+function listAgreementFacts({ t, formatDate }: Localization, contract: Contract): Fact[] {
+  const dateFacts = (['signedDate', 'handoverDate', 'cancelledDate'] as const).map((column) => ({
+    label: t(`sales:fields.${column}`),
+    value: contract[column] && formatDate(contract[column]),
+  }));
+  return [
+    ...dateFacts,
+    { label: t('sales:fields.language'), value: LANGUAGE_NAMES[contract.language] },
+    { label: t('sales:fields.terms'), value: contract.terms },
+  ];
+}
+
+/** The parties, horse and terms, as stored in the contract. */
+export function ContractFactSections({ contract }: { contract: Contract }): ReactElement {
+  const { horseId } = contract;
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useStackNavigation();
+  const nameFact: Fact = {
+    label: t('horses:fields.name'),
+    value: contract.horseName,
+    onPress: horseId === null ? undefined : () => navigation.push('HorseDetail', { horseId }),
+  };
+  return (
+    <>
+      <Section title={t('sales:groups.parties')}>
+        <FactList facts={listPartyFacts(localization, contract)} />
+      </Section>
+      <Section title={t('finances:fields.horse')}>
+        <FactList facts={[nameFact, ...listIdentityFacts(localization, contract)]} />
+      </Section>
+      <Section title={t('sales:groups.agreement')}>
+        <FactList facts={listAgreementFacts(localization, contract)} />
+      </Section>
+    </>
+  );
+}
