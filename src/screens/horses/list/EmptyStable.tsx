@@ -13,6 +13,7 @@ export function EmptyStable(): ReactElement {
     <ScrollContent>
       <EmptyState title={t('horses:list.emptyTitle')} message={t('horses:list.emptyMessage')}>
         <Button icon="plus" label={t('horses:list.add')} onPress={() => navigation.navigate('HorseEditor', {})} />
+        <Button variant="text" label={t('importer:title')} onPress={() => navigation.navigate('HorseImport')} />
       </EmptyState>
     </ScrollContent>
   );

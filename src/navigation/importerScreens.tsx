@@ -1,0 +1,5 @@
+import { HorseImportScreen } from '@/screens/importer/HorseImportScreen';
+
+import { Stack } from './stack';
+
+export const importerScreens = <Stack.Screen name="HorseImport" component={HorseImportScreen} />;

@@ -1,0 +1,3 @@
+export type ImporterRoutes = {
+  HorseImport: undefined;
+};
