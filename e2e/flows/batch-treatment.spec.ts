@@ -13,7 +13,7 @@ test('deworming all 21 horses, with product and next due date, takes at most 8 t
   await app.pressButton('Continue with 21 horses');
   await app.pressControl('radio', 'Deworming');
   await app.pressButton('Worming paste');
-  await app.pressButton('3 months');
+  await app.pressControl('radio', '3 months');
   await app.pressButton('Save for 21 horses');
 
   await expect(page.getByText('Saved for 21 horses')).toBeVisible();

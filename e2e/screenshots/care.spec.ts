@@ -72,7 +72,7 @@ test('a foal born in the stable', async ({ app, t }) => {
   await app.launchScenario('demo');
   await app.openHorse('Cinnamon', t('horses:sections.foal'));
   await app.captureScreen('foal/section');
-  await app.pressControl('checkbox', t('care:plan.templates.foalDeworming1'));
+  await app.pressControl('checkbox', t('care:plan.templates.foalVaccination2'));
   await app.captureScreen('foal/uncheck-dialog', 1);
   await app.pressDialogButton(t('common:actions.cancel'));
   await app.pressButton(t('care:handling.add'));
@@ -111,6 +111,17 @@ test('the pregnancy plan', async ({ app, t }) => {
   await app.captureScreen('plans/pregnancy-confirmed', 2);
 });
 
+test('the editors of a stored record and a default plan item', async ({ app, t }) => {
+  await app.launchScenario('demo');
+  await app.openHorse('Fleur', t('horses:sections.health'));
+  await app.pressButton(matchPrefix(t('care:plan.templates.scanDay14')));
+  await app.pressButton(t('care:due.open.planItem'));
+  await app.captureScreen('plans/default-item-editor', 1);
+  await app.pressButton(t('common:actions.close'));
+  await app.pressButton(matchPrefix('Worming paste'));
+  await app.captureScreen('batch/stored-record', 3);
+});
+
 test('batch treatment', async ({ app, t }) => {
   await app.launchScenario('demo');
   await app.chooseMenuItem(t('care:batch.title'));
@@ -121,8 +132,15 @@ test('batch treatment', async ({ app, t }) => {
   await app.pressControl('checkbox', 'Bella');
   await app.captureScreen('batch/selection', 1);
   await app.pressButton(t('care:batch.continue', { count: 20 }));
-  await app.pressButton(t('care:health.intervals.months', { count: 3 }));
+  await app.pressControl('radio', t('care:health.intervals.months', { count: 3 }));
   await app.captureScreen('batch/editor', 2);
   await app.pressButton(t('care:batch.save', { count: 20 }));
   await app.captureScreen('batch/saved', 1);
+});
+
+test('batch treatment in an empty stable', async ({ app, t }) => {
+  await app.launchScenario('empty');
+  await app.pressButton(t('common:onboarding.start'));
+  await app.chooseMenuItem(t('care:batch.title'));
+  await app.captureScreen('batch/empty', 1);
 });

@@ -4,7 +4,7 @@ import { createPlanTreatment } from '@/i18n/careLabels';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { DueTask } from '@/models/care/dueItem';
 import type { HandlingNote } from '@/models/care/handlingNote';
-import { createEmptyTreatment, type HealthRecord, type Treatment } from '@/models/care/healthRecord';
+import { createEmptyTreatment, type HealthKind, type HealthRecord, type Treatment } from '@/models/care/healthRecord';
 import type { Measurement } from '@/models/care/measurement';
 import { repeatTreatment } from '@/models/care/nextDue';
 import type { PlanItem } from '@/models/care/planItem';
@@ -23,11 +23,11 @@ import { getHorse } from '@/storage/repositories/horses/horses';
 import { useEditedRecord, useEditorQuery } from './database';
 
 /** Loads the initial values of a new health record, which completes `completedItem` if that is given. */
-export function useNewTreatment(completedItem?: DueTask): UseQueryResult<Treatment> {
+export function useNewTreatment(completedItem?: DueTask, kind?: HealthKind | null): UseQueryResult<Treatment> {
   const localization = useLocalization();
   const { today } = localization;
   return useEditorQuery(async (database) => {
-    if (!completedItem) return createEmptyTreatment(await getLastUsedHealthKind(database), today);
+    if (!completedItem) return createEmptyTreatment(kind ?? (await getLastUsedHealthKind(database)), today);
     if (completedItem.source === 'planItem') return createPlanTreatment(localization, completedItem, today);
     return repeatTreatment(await getHealthRecord(database, completedItem.id), today);
   });

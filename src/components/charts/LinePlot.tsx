@@ -12,6 +12,7 @@ const HORIZONTAL_INSET = 8;
 /** gifted-charts plots `maxValue` at `yAxisExtraHeight - 1` below its own top edge. */
 const LIBRARY_TOP_PADDING = 10;
 const MAX_MARKER_COUNT = 40;
+const BAND_OPACITY = 0.2;
 
 /** `time` is any linear measure, such as milliseconds or days of age. */
 export interface ChartPoint {
@@ -60,7 +61,7 @@ export function LinePlot({ points, band, scale, startTime, endTime, width }: Lin
   return (
     <View style={styles.plot}>
       <Svg width={width} height={PLOT_HEIGHT + 1} style={StyleSheet.absoluteFill}>
-        {band.length > 0 && <Polygon points={bandOutline.join(' ')} fill={colors.tones.success.background} />}
+        {band.length > 0 && <Polygon points={bandOutline.join(' ')} fill={colors.primary} fillOpacity={BAND_OPACITY} />}
         {scale.ticks.map((tick) => (
           <Line key={tick} x1={0} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.divider} />
         ))}

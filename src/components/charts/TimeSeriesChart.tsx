@@ -56,8 +56,13 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
         >
           {plotWidth > 0 && <LinePlot {...{ points, band, scale, startTime, endTime }} width={plotWidth} />}
           <View style={[styles.timeAxis, timeLabels.length === 1 && styles.centered]}>
-            {timeLabels.map((label) => (
-              <AppText key={label} variant="caption" color="secondaryText">
+            {timeLabels.map((label, index) => (
+              <AppText
+                key={label}
+                variant="caption"
+                color="secondaryText"
+                align={index === timeLabels.length - 1 ? 'right' : undefined}
+              >
                 {label}
               </AppText>
             ))}

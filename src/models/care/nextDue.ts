@@ -1,7 +1,7 @@
 import { addCalendarDays, addCalendarMonths, countDaysBetween, type IsoDate } from '../dates';
 import { createProductKey, type HealthKind, type HealthRecord, type Treatment } from './healthRecord';
 
-export interface DueInterval {
+interface DueInterval {
   unit: 'weeks' | 'months';
   count: number;
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { countDaysBetween } from '../dates';
 import { createFieldIssue, dateSchema, idSchema, optionalLineSchema } from '../validation';
-import { HEALTH_KINDS } from './healthRecord';
+import { HEALTH_KINDS, type Treatment } from './healthRecord';
+import { isMatchedByProduct } from './nextDue';
 import { PLAN_TEMPLATE_KEYS } from './planTemplates';
 
 /** `elapsed`: its date had long passed when it was scheduled, so it can be completed but is never overdue. */
@@ -12,6 +14,8 @@ export const VISIBLE_PLAN_STATES = ['open', 'done', 'skipped', 'elapsed'] as con
  * `removed`: a deleted template item, kept so that it is not scheduled again.
  */
 export const PLAN_STATES = [...VISIBLE_PLAN_STATES, 'suspended', 'removed'] as const;
+
+const MAX_MATCH_DISTANCE_DAYS = 21;
 
 export const planItemInputSchema = z
   .object({
@@ -48,4 +52,10 @@ export function isTreatment({ kind }: Pick<PlanItem, 'kind'>): boolean {
 /** The first scan is completed and reopened through the outcome of its covering. */
 export function isFirstScan({ templateKey }: Pick<PlanItem, 'templateKey'>): boolean {
   return templateKey === 'scanDay14';
+}
+
+/** Returns true when `treatment`, entered outside the plan, is the deworming or farrier visit that `item` asks for. */
+export function matchesPlanItem(treatment: Treatment, item: Pick<PlanItem, 'kind' | 'dueDate'>): boolean {
+  if (item.kind !== treatment.kind || isMatchedByProduct(item.kind)) return false;
+  return Math.abs(countDaysBetween(item.dueDate, treatment.date)) <= MAX_MATCH_DISTANCE_DAYS;
 }

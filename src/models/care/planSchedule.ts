@@ -53,3 +53,8 @@ export function reschedulePlan(items: readonly PlanItem[], startDate: IsoDate, t
     return { ...item, dueDate, state };
   });
 }
+
+/** Returns `items` as they read for an archived horse, which has no reminders and so nothing overdue. */
+export function markOverdueAsElapsed(items: readonly PlanItem[], today: IsoDate): PlanItem[] {
+  return items.map((item) => (item.state === 'open' && item.dueDate < today ? { ...item, state: 'elapsed' } : item));
+}

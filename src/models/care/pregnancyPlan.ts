@@ -25,7 +25,7 @@ function applyLateConfirmation(item: PlanItem, { confirmedDate }: Covering): Pla
 
 /** The covering's result completes the first scan, and undoing the result reopens it. */
 function applyScanResult(item: PlanItem, covering: Covering, today: IsoDate): PlanItem {
-  if (!isFirstScan(item) || item.state === 'skipped' || item.state === 'removed') return item;
+  if (!isFirstScan(item) || item.state === 'removed') return item;
   const doneDate = covering.confirmedDate ?? (covering.closeReason === 'notPregnant' ? covering.closedDate : null);
   if (doneDate === item.doneDate) return item;
   return { ...item, doneDate, state: doneDate === null ? getInitialPlanState(item.dueDate, today) : 'done' };

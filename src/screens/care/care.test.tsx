@@ -43,7 +43,7 @@ describe('Health', () => {
     await launchApp(services);
     await openHorse('Bella', 'Health');
     await pressButton('Add health record');
-    await pressButton('6 months');
+    await pressControl('radio', '6 months');
 
     await pickDate(services, /^Date:/, '2026-01-05');
     await pressButton('Save');

@@ -8,17 +8,14 @@ import { useCareCommands } from '@/hooks/care';
 import { useEditedHealthRecord, useNewTreatment } from '@/hooks/careEditors';
 import { formatDueTitle } from '@/i18n/careLabels';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import type { DueTask } from '@/models/care/dueItem';
 import { type HealthRecord, type Treatment, treatmentSchema } from '@/models/care/healthRecord';
 import { HorseCaption } from '@/screens/horses/HorseCaption';
 import type { RouteProps } from '@/screens/routes';
 
+import type { CareRoutes } from '../routes';
 import { TreatmentFields } from './TreatmentFields';
 
-interface NewRecordProps {
-  horseId: string;
-  completedItem?: DueTask;
-}
+type NewRecordProps = Omit<CareRoutes['HealthEditor'], 'recordId'>;
 
 function NewRecordForm({ horseId, completedItem, treatment }: NewRecordProps & { treatment: Treatment }): ReactElement {
   const localization = useLocalization();
@@ -73,7 +70,7 @@ function StoredRecordForm({ record, batchSize }: { record: HealthRecord; batchSi
 
 function NewRecordEditor(props: NewRecordProps): ReactElement {
   return (
-    <QueryScreen query={useNewTreatment(props.completedItem)}>
+    <QueryScreen query={useNewTreatment(props.completedItem, props.kind)}>
       {(treatment) => <NewRecordForm {...props} treatment={treatment} />}
     </QueryScreen>
   );

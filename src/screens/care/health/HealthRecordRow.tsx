@@ -9,6 +9,7 @@ import { getWithdrawalEndDate, type HealthRecord } from '@/models/care/healthRec
 import { useStackNavigation } from '@/screens/routes';
 
 import { HEALTH_KIND_ICONS } from '../careIcons';
+import { NotesPreview } from '../NotesPreview';
 
 export function HealthRecordRow({ record }: { record: HealthRecord }): ReactElement {
   const { id, horseId, date, kind, product, dose, notes } = record;
@@ -20,9 +21,10 @@ export function HealthRecordRow({ record }: { record: HealthRecord }): ReactElem
     <ListRow
       tile={HEALTH_KIND_ICONS[kind]}
       title={formatHealthTitle(localization, record)}
-      subtitle={joinFacts(formatDate(date), product !== null && t(`care:kinds.${kind}`), dose, notes)}
+      subtitle={joinFacts(formatDate(date), product !== null && t(`care:kinds.${kind}`), dose)}
       onPress={() => navigation.navigate('HealthEditor', { horseId, recordId: id })}
     >
+      <NotesPreview notes={notes} />
       {withdrawalEndDate !== null && withdrawalEndDate >= today && (
         <Badge
           tone="warning"

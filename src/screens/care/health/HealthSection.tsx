@@ -56,7 +56,7 @@ function HealthView({ horse, dueItems, records }: HealthViewProps): ReactElement
   const hasReminders = horse.archiveDate === null && !horse.isPedigreeOnly;
   const addAction = {
     label: t('care:health.add'),
-    onPress: (): void => navigation.navigate('HealthEditor', { horseId: horse.id }),
+    onPress: (): void => navigation.navigate('HealthEditor', { horseId: horse.id, kind: kindFilter }),
   };
 
   if (records.length === 0 && dueItems.length === 0) {

@@ -3,6 +3,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { Chip, ChipScroller } from '@/components/controls/Chip';
 import { createOptions } from '@/components/controls/option';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { RadioField } from '@/components/form/ChoiceFields';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -57,7 +58,10 @@ function ProductField({ form: { control, setValue } }: TreatmentFieldsProps): Re
 function NextDueField({ form: { control, setValue, formState }, nextDueHint }: TreatmentFieldsProps): ReactElement {
   const { t, today } = useLocalization();
   const [date, nextDue] = useWatch({ control, name: ['date', 'nextDue'] });
-  const selectedInterval = findDueInterval(date, nextDue);
+  const intervalOptions = DUE_INTERVALS.map((interval) => ({
+    value: addDueInterval(date, interval),
+    label: t(`care:health.intervals.${interval.unit}`, { count: interval.count }),
+  }));
   const hint = nextDue === formState.defaultValues?.nextDue ? nextDueHint : null;
 
   useFieldChange(control, 'date', (newDate, previousDate) => {
@@ -76,16 +80,12 @@ function NextDueField({ form: { control, setValue, formState }, nextDueHint }: T
         allowsFuture
         isClearable
       />
-      <ChipScroller>
-        {DUE_INTERVALS.map((interval) => (
-          <Chip
-            key={`${interval.count} ${interval.unit}`}
-            label={t(`care:health.intervals.${interval.unit}`, { count: interval.count })}
-            isSelected={interval === selectedInterval}
-            onPress={() => setValue('nextDue', addDueInterval(date, interval), USER_EDIT_OPTIONS)}
-          />
-        ))}
-      </ChipScroller>
+      <SegmentedControl
+        label={t('care:health.nextDue')}
+        options={intervalOptions}
+        value={nextDue}
+        onChange={(dueDate) => setValue('nextDue', dueDate, USER_EDIT_OPTIONS)}
+      />
     </Column>
   );
 }

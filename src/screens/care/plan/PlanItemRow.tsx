@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/lists/ListRow';
 import { useDatePickers } from '@/components/overlays/DatePickerProvider';
 import { useShowMenu } from '@/components/overlays/MenuProvider';
@@ -13,6 +14,7 @@ import type { DueTask } from '@/models/care/dueItem';
 import { isFirstScan, type PlanItem } from '@/models/care/planItem';
 import { useStackNavigation } from '@/screens/routes';
 import { useServices } from '@/services/Services';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { Checkbox } from '../Checkbox';
 import { getDueColor } from '../due/DueItemRow';
@@ -24,6 +26,7 @@ export function PlanItemRow({ item }: { item: PlanItem }): ReactElement {
   const { t, today } = localization;
   const navigation = useStackNavigation();
   const { haptics } = useServices();
+  const { isCompact } = useTheme();
   const showMenu = useShowMenu();
   const showToast = useShowToast();
   const { pickDate } = useDatePickers();
@@ -84,18 +87,23 @@ export function PlanItemRow({ item }: { item: PlanItem }): ReactElement {
     });
   }
 
+  // A compact layout moves the checkbox below the text, where it needs a visible label.
+  const checkbox = (
+    <Checkbox
+      label={title}
+      isChecked={state === 'done'}
+      onPress={() => runAction(state === 'done' ? uncheckItem : checkItem)}
+    >
+      {isCompact && <AppText variant="label">{t('common:actions.done')}</AppText>}
+    </Checkbox>
+  );
   return (
     <ListRow
       title={title}
       subtitle={formatPlanStatus(localization, item)}
       subtitleColor={state === 'open' ? getDueColor(item.dueDate, today) : 'secondaryText'}
-      leading={
-        <Checkbox
-          label={title}
-          isChecked={state === 'done'}
-          onPress={() => runAction(state === 'done' ? uncheckItem : checkItem)}
-        />
-      }
+      leading={!isCompact && checkbox}
+      trailing={isCompact && checkbox}
       onPress={showItemMenu}
     />
   );

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/controls/Button';
 import { Section } from '@/components/layout/Section';
 import { ListCard } from '@/components/lists/ListCard';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -8,6 +9,13 @@ import type { PlanItem, PlanOwner } from '@/models/care/planItem';
 import { useStackNavigation } from '@/screens/routes';
 
 import { PlanItemRow } from './PlanItemRow';
+
+/** Returns how many done items at the start of a plan are hidden. The last one stays visible, as context. */
+function countCollapsedItems(items: readonly PlanItem[]): number {
+  const firstPendingIndex = items.findIndex(({ state }) => state !== 'done');
+  const doneCount = firstPendingIndex === -1 ? items.length : firstPendingIndex;
+  return doneCount > 2 ? doneCount - 1 : 0;
+}
 
 interface PlanSectionProps {
   title: string;
@@ -20,6 +28,9 @@ interface PlanSectionProps {
 export function PlanSection({ title, items, owner, children }: PlanSectionProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useStackNavigation();
+  // The limit never grows, so that checking an item does not move the rows under the user's finger.
+  const [collapseLimit, setCollapseLimit] = useState(() => countCollapsedItems(items));
+  const collapsedCount = Math.min(collapseLimit, countCollapsedItems(items));
   const hasOpenDefaults = items.some(({ templateKey, state }) => templateKey !== null && state === 'open');
   return (
     <Section
@@ -30,7 +41,15 @@ export function PlanSection({ title, items, owner, children }: PlanSectionProps)
     >
       {items.length > 0 && (
         <ListCard>
-          {items.map((item) => (
+          {collapsedCount > 0 && (
+            <Button
+              variant="text"
+              size="small"
+              label={t('care:plan.showDone', { count: collapsedCount })}
+              onPress={() => setCollapseLimit(0)}
+            />
+          )}
+          {items.slice(collapsedCount).map((item) => (
             <PlanItemRow key={item.id} item={item} />
           ))}
         </ListCard>

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/lists/ListRow';
 import { formatPlacing } from '@/i18n/careLabels';
 import { joinFacts } from '@/i18n/formatters';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { isWin, type ShowResult } from '@/models/care/showResult';
 import { useStackNavigation } from '@/screens/routes';
-import { SPACING } from '@/theme/tokens';
+
+import { NotesPreview } from '../NotesPreview';
 
 function Placing({ result }: { result: ShowResult }): ReactElement | null {
   const localization = useLocalization();
@@ -17,7 +19,7 @@ function Placing({ result }: { result: ShowResult }): ReactElement | null {
   if (label === null) return null;
   if (!isWin(result)) return <AppText variant="label">{label}</AppText>;
   return (
-    <View role="img" aria-label={localization.t('care:shows.goldBadge', { result: label })} style={styles.badge}>
+    <View role="img" aria-label={localization.t('care:shows.goldBadge', { result: label })}>
       <Badge tone="gold" icon="seal" label={label} />
     </View>
   );
@@ -31,14 +33,16 @@ export function ShowResultRow({ result }: { result: ShowResult }): ReactElement 
     <ListRow
       tile={isWin(result) ? { icon: 'trophy', tone: 'warning' } : { icon: 'flag-checkered', tone: 'neutral' }}
       title={showName}
-      subtitle={joinFacts(formatDate(date), t(`care:shows.disciplines.${discipline}`), className, notes)}
+      subtitle={joinFacts(t(`care:shows.disciplines.${discipline}`), className)}
       onPress={() => navigation.navigate('ShowResultEditor', { horseId, recordId: id })}
     >
-      <Placing result={result} />
+      <Row gap="md">
+        <AppText variant="detail" color="secondaryText">
+          {formatDate(date)}
+        </AppText>
+        <Placing result={result} />
+      </Row>
+      <NotesPreview notes={notes} />
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { marginTop: SPACING.xs },
-});

@@ -14,6 +14,7 @@ import type { Horse } from '@/models/horses/horse';
 import { useStackNavigation } from '@/screens/routes';
 
 import { EmptyHistory, HistoryList } from '../HistoryList';
+import { NotesPreview } from '../NotesPreview';
 
 const TRAINING_ICONS: Record<TrainingRecord['type'], TonedIcon> = {
   lunging: { icon: 'rotate-360', tone: 'info' },
@@ -57,10 +58,11 @@ function TrainingView({ horseId, records }: { horseId: string; records: Training
           subtitle={joinFacts(
             formatDate(record.date),
             record.durationMin !== null && formatMinutes(localization, record.durationMin),
-            record.notes,
           )}
           onPress={() => openEditor(record.id)}
-        />
+        >
+          <NotesPreview notes={record.notes} />
+        </ListRow>
       )}
     />
   );

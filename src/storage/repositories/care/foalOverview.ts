@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { type FoalOverview, getFullBirthDate } from '@/models/care/foalOverview';
 import { listMetricValues, type MetricValue } from '@/models/care/measurement';
+import { markOverdueAsElapsed } from '@/models/care/planSchedule';
 import type { Database, Session } from '@/storage/database';
 import { getFoaling } from '@/storage/repositories/foaling/foalingQueries';
 import { getHorse } from '@/storage/repositories/horses/horses';
@@ -24,11 +25,12 @@ export function getFoalOverview(database: Database, foalId: string): Promise<Foa
       .from(births)
       .where(eq(births.foalId, foalId));
     const damWeights = damId === null ? [] : await listWeights(session, damId);
+    const planItems = await listPlanItems(session, { horseId: foalId, coveringId: null });
     return {
       birthDate: getFullBirthDate(foal),
       weights: await listWeights(session, foalId),
       matureWeightKg: damWeights.at(-1)?.value ?? null,
-      planItems: await listPlanItems(session, { horseId: foalId, coveringId: null }),
+      planItems: foal.archiveDate === null ? planItems : markOverdueAsElapsed(planItems, session.getToday()),
       handlingNotes: await listDatedRecords(session, handlingNotes, foalId),
       foaling: birth ? await getFoaling(session, birth.foalingId) : null,
       twin: twinOfId === null ? null : await getHorse(session, twinOfId),

@@ -1,11 +1,11 @@
 import { insertFinishedFoaling, insertPregnancy, parseLocalTime } from '@test/factories/breeding';
-import { createTreatment, getTemplateItem, listDueDates } from '@test/factories/care';
+import { createTreatment, getTemplateItem, insertHealthRecord, listDueDates } from '@test/factories/care';
 import { insertFoal } from '@test/factories/horses';
 import { createTestDatabase, createTestDevice, readAllRows } from '@test/testDevice';
 
 import { planItemSchema } from '@/models/care/planItem';
 import type { PlanTemplateKey } from '@/models/care/planTemplates';
-import { saveHorse } from '@/storage/repositories/horses/horses';
+import { archiveHorse, saveHorse } from '@/storage/repositories/horses/horses';
 
 import { moveDueItem } from './dueItems';
 import { getFoalOverview } from './foalOverview';
@@ -178,6 +178,22 @@ describe('completing a plan item', () => {
   });
 });
 
+describe('a health record entered outside the plan', () => {
+  it.each([
+    ['deworming', '2025-06-18', 'foalDeworming1', 'open'],
+    ['deworming', '2025-06-19', 'foalDeworming1', 'done'],
+    ['deworming', '2025-07-31', 'foalDeworming1', 'done'],
+    ['deworming', '2025-08-01', 'foalDeworming1', 'open'],
+    ['vaccination', '2025-11-10', 'foalVaccination1', 'open'],
+  ] as const)('as a %s on %s leaves %s %s', async (kind, date, key, expectedState) => {
+    const { database, foal, getItem } = await createFoalPlan();
+
+    await insertHealthRecord(database, foal.id, { kind, date });
+
+    expect((await getItem(key)).state).toBe(expectedState);
+  });
+});
+
 describe('editing the birth date', () => {
   it('moves an overdue item and keeps it open', async () => {
     const { getItem, setBirthDate } = await createFoalPlan();
@@ -237,6 +253,15 @@ describe('savePlanItem', () => {
 });
 
 describe('getFoalOverview', () => {
+  it('shows no overdue item for an archived foal', async () => {
+    const { database, foal } = await createFoalPlan();
+    await archiveHorse(database, foal.id, { archiveDate: '2025-12-01', archiveReason: 'sold' });
+
+    const { planItems } = await getFoalOverview(database, foal.id);
+
+    expect(planItems.find(({ state }) => state === 'open')?.dueDate).toBe('2026-02-10');
+  });
+
   it('takes the mature weight from the latest weight of the dam', async () => {
     const database = await createTestDatabase();
     const { mare } = await insertPregnancy(database);

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 
 import {
   type HealthKind,
@@ -7,7 +7,7 @@ import {
   healthRecordInputSchema,
 } from '@/models/care/healthRecord';
 import { findClosedRecordIds } from '@/models/care/nextDue';
-import type { PlanItem } from '@/models/care/planItem';
+import { matchesPlanItem, type PlanItem } from '@/models/care/planItem';
 import type { Database, Session } from '@/storage/database';
 import { deleteRow, getRow, queryRows } from '@/storage/rows';
 import { healthRecords, planItems } from '@/storage/schema';
@@ -49,12 +49,8 @@ export async function syncDueStates(
   }
 }
 
-async function updateCompletedPlanItem(session: Session, recordId: string, changes: Partial<PlanItem>): Promise<void> {
-  const [item] = await session.orm
-    .update(planItems)
-    .set(changes)
-    .where(eq(planItems.healthRecordId, recordId))
-    .returning();
+async function updatePlanItemWhere(session: Session, condition: SQL, changes: Partial<PlanItem>): Promise<void> {
+  const [item] = await session.orm.update(planItems).set(changes).where(condition).returning();
   if (item) await syncPlan(session, item);
 }
 
@@ -86,18 +82,44 @@ export function listUsedProducts(database: Database, kind: HealthKind): Promise<
   });
 }
 
-/** Creates a health record, or updates the one with `recordId`. Returns its id. */
+/** Like `saveHealthRecord`, but completes no plan item. */
+export async function writeHealthRecord(
+  session: Session,
+  input: HealthRecordInput,
+  recordId?: string,
+): Promise<string> {
+  const values = healthRecordInputSchema.parse(input);
+  const storedRecord = recordId === undefined ? null : await getHealthRecord(session, recordId);
+  const initialState = values.nextDue === null ? null : 'open';
+  const dueState = storedRecord?.nextDue === values.nextDue ? storedRecord.dueState : initialState;
+  const id = await saveDatedRecord(session, healthRecords, recordId, { ...values, dueState });
+
+  await syncDueStates(session, values);
+  if (storedRecord && storedRecord.kind !== values.kind) await syncDueStates(session, storedRecord);
+  if (storedRecord) await updatePlanItemWhere(session, eq(planItems.healthRecordId, id), { doneDate: values.date });
+  return id;
+}
+
+async function completeMatchingPlanItem(session: Session, recordId: string, record: HealthRecordInput): Promise<void> {
+  const rows = await queryRows<[id: string, kind: HealthKind, dueDate: string]>(
+    session,
+    "SELECT id, kind, dueDate FROM planItems INDEXED BY planItems_horse WHERE horseId = ? AND state = 'open' ORDER BY dueDate",
+    [record.horseId],
+  );
+  const [itemId] = rows.find(([, kind, dueDate]) => matchesPlanItem(record, { kind, dueDate })) ?? [];
+  if (itemId === undefined) return;
+  await updatePlanItemWhere(session, eq(planItems.id, itemId), {
+    state: 'done',
+    doneDate: record.date,
+    healthRecordId: recordId,
+  });
+}
+
+/** Creates a health record, which may complete a plan item, or updates the one with `recordId`. Returns its id. */
 export function saveHealthRecord(database: Database, input: HealthRecordInput, recordId?: string): Promise<string> {
   return database.write(async (session) => {
-    const values = healthRecordInputSchema.parse(input);
-    const storedRecord = recordId === undefined ? null : await getHealthRecord(session, recordId);
-    const initialState = values.nextDue === null ? null : 'open';
-    const dueState = storedRecord?.nextDue === values.nextDue ? storedRecord.dueState : initialState;
-    const id = await saveDatedRecord(session, healthRecords, recordId, { ...values, dueState });
-
-    await syncDueStates(session, values);
-    if (storedRecord && storedRecord.kind !== values.kind) await syncDueStates(session, storedRecord);
-    if (storedRecord) await updateCompletedPlanItem(session, id, { doneDate: values.date });
+    const id = await writeHealthRecord(session, input, recordId);
+    if (recordId === undefined) await completeMatchingPlanItem(session, id, input);
     return id;
   });
 }
@@ -106,7 +128,11 @@ export function saveHealthRecord(database: Database, input: HealthRecordInput, r
 export function deleteHealthRecord(database: Database, recordId: string): Promise<void> {
   return database.write(async (session) => {
     const record = await getHealthRecord(session, recordId);
-    await updateCompletedPlanItem(session, recordId, { state: 'open', doneDate: null, healthRecordId: null });
+    await updatePlanItemWhere(session, eq(planItems.healthRecordId, recordId), {
+      state: 'open',
+      doneDate: null,
+      healthRecordId: null,
+    });
     await deleteRow(session, healthRecords, recordId);
     await syncDueStates(session, record);
   });

@@ -17,7 +17,7 @@ import { deleteRow, getRow, saveRow } from '@/storage/rows';
 import { planItems } from '@/storage/schema';
 
 import { assertRecordDate } from './datedRecords';
-import { deleteHealthRecord, saveHealthRecord } from './healthRecords';
+import { deleteHealthRecord, writeHealthRecord } from './healthRecords';
 import { createPlanCondition, syncPlan } from './syncPlans';
 
 async function updatePlanItem(session: Session, item: PlanItem, changes: Partial<PlanItem>): Promise<void> {
@@ -76,7 +76,7 @@ export function completePlanItem(database: Database, itemId: string, treatment: 
     const doneDate = dateSchema.parse(treatment.date);
     await assertRecordDate(session, item.horseId, doneDate);
     const healthRecordId = isTreatment(item)
-      ? await saveHealthRecord(session, { ...treatment, horseId: item.horseId })
+      ? await writeHealthRecord(session, { ...treatment, horseId: item.horseId })
       : null;
     await updatePlanItem(session, item, { state: 'done', doneDate, healthRecordId });
     return healthRecordId;

@@ -9,7 +9,7 @@ import { closeCovering, confirmCovering, undoCoveringOutcome } from '@/storage/r
 import { deleteCovering, saveCovering } from '@/storage/repositories/breeding/coverings';
 
 import { moveDueItem } from './dueItems';
-import { completePlanItem, removePlanItem, reopenPlanItem, savePlanItem } from './planItems';
+import { completePlanItem, removePlanItem, reopenPlanItem, savePlanItem, skipPlanItem } from './planItems';
 
 /** Covers Bella on 1 April 2026. Today is 15 April. */
 async function createCoveredMare(overrides?: Partial<CoveringInput>) {
@@ -98,6 +98,15 @@ describe('the day-14 scan', () => {
     await closeWithReason('notPregnant');
 
     expect(await getItem('scanDay14')).toMatchObject({ state: 'done', doneDate: '2026-04-15' });
+  });
+
+  it('is completed by a result even after it was skipped', async () => {
+    const { database, getItem, confirmPregnancy } = await createCoveredMare();
+    await skipPlanItem(database, (await getItem('scanDay14')).id);
+
+    await confirmPregnancy();
+
+    expect((await getItem('scanDay14')).state).toBe('done');
   });
 
   it('cannot be reopened while the covering has a result', async () => {
