@@ -11,7 +11,7 @@ import { type Transaction, TRANSACTION_CATEGORIES, TRANSACTION_TYPES } from '@/m
 const SERIAL_EPOCH = '1899-12-30';
 /** The built-in short date format, which spreadsheet programs show in the reader's locale. */
 const DATE_FORMAT = 'm/d/yy';
-/** In characters. The padding leaves room for grouping, decimals and the filter button. */
+/** In characters. The padding leaves room for grouping and decimals. */
 const COLUMN_WIDTH = { min: 12, max: 60, padding: 6 };
 
 type Row = (CellObject | null)[];
@@ -64,9 +64,7 @@ function createTransactionSheet(t: Translate, transactions: readonly Transaction
     createTextCell(transaction.horseName),
     createTextCell(joinFacts(transaction.isDeposit && depositLabel, transaction.note)),
   ]);
-  const sheet = createSheet(headers, rows);
-  sheet['!autofilter'] = { ref: utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: headers.length - 1 }) };
-  return sheet;
+  return createSheet(headers, rows);
 }
 
 function createTotalRows(t: Translate, totals: CurrencyTotals): Row[] {

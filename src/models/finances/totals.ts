@@ -9,7 +9,7 @@ export interface TransactionFilter {
 }
 
 /** The sum of the transactions that share a currency, month, type and category. */
-export interface Subtotal {
+interface Subtotal {
   currency: string;
   /** 0 is January. */
   monthIndex: number;

@@ -1,5 +1,6 @@
 import { getSignedAmount, type Transaction, type TransactionDraft } from '../finances/transaction';
 import type { FoalStatus } from '../horses/horse';
+import { createSearchKey } from '../searchText';
 import type { Contract, ContractInput } from './contract';
 
 /** `continued` is a reservation that has a purchase contract. */
@@ -16,8 +17,7 @@ export interface ContractWithPayments extends Contract {
 export interface ContractDetail extends ContractWithPayments {
   /** Null for a deleted horse and for one that was never a foal of the stable. */
   foalStatus: FoalStatus | null;
-  /** The horse's sale income that belongs to no contract. */
-  unlinkedIncome: Transaction[];
+  linkableIncome: Transaction[];
   isSnapshotOutdated: boolean;
 }
 
@@ -27,6 +27,7 @@ export interface HorseSale {
   foalStatus: FoalStatus | null;
   /** The latest contract of the horse's one sale that is not cancelled. */
   activeContract: ContractWithPayments | null;
+  /** The horse's sale income that belongs to no contract. */
   unlinkedIncome: Transaction[];
 }
 
@@ -110,6 +111,12 @@ export function suggestSaleIncome({ horseId, activeContract, unlinkedIncome }: H
 export function listUncountedIncome({ activeContract, unlinkedIncome }: HorseSale): Transaction[] {
   const foreignPayments = activeContract ? listForeignPayments(activeContract) : [];
   return [...unlinkedIncome, ...foreignPayments.filter((payment) => payment.type === 'income')];
+}
+
+/** Lists the unlinked sale income that names no payer other than `buyerName`, such as an earlier buyer. */
+export function listLinkableIncome({ unlinkedIncome }: HorseSale, buyerName: string): Transaction[] {
+  const buyerKey = createSearchKey(buyerName);
+  return unlinkedIncome.filter(({ counterparty }) => buyerKey.includes(createSearchKey(counterparty ?? '')));
 }
 
 function listCancelledSaleSteps(contract: ContractWithPayments): SaleStep[] {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/layout/Stack';
+import { useTheme } from '@/theme/ThemeProvider';
+import { SPACING } from '@/theme/tokens';
 
 interface AmountLineProps {
   label: string;
@@ -10,16 +11,25 @@ interface AmountLineProps {
   isTotal?: boolean;
 }
 
-/** A label with a formatted amount at the trailing end, which a screen reader announces together. */
+/** A label with a formatted amount beside it, or below it in a compact layout. */
 export function AmountLine({ label, amountText, isTotal = false }: AmountLineProps): ReactElement {
+  const { isCompact } = useTheme();
   return (
-    <View accessible aria-label={`${label}: ${amountText}`}>
-      <Row gap="xs" justify="space-between">
-        <AppText variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'text' : 'secondaryText'}>
-          {label}
-        </AppText>
-        <AppText variant={isTotal ? 'heading' : 'bodyStrong'}>{amountText}</AppText>
-      </Row>
+    <View accessible aria-label={`${label}: ${amountText}`} style={!isCompact && styles.row}>
+      <AppText variant={isTotal ? 'bodyStrong' : 'body'} color={isTotal ? 'text' : 'secondaryText'}>
+        {label}
+      </AppText>
+      <AppText variant={isTotal ? 'heading' : 'bodyStrong'}>{amountText}</AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

@@ -56,6 +56,7 @@ function TransactionForm({ transactionId, draft }: { transactionId?: string; dra
     name: ['type', 'category', 'currency', 'date', 'horseId'],
   });
   const isNew = transactionId === undefined;
+  const isSuggestedIncome = isNew && draft.type === 'income' && draft.category === 'foalSale';
 
   function rescaleFormAmount(rescale: (amount: number) => number): void {
     const amount = form.getValues('amount');
@@ -69,6 +70,9 @@ function TransactionForm({ transactionId, draft }: { transactionId?: string; dra
       onSave={(values) => saveTransaction(values, transactionId)}
       onDelete={isNew ? null : () => deleteTransaction(transactionId)}
     >
+      {isSuggestedIncome && (
+        <Notice icon="handshake-outline" tone="success" message={t('finances:editor.suggestion')} />
+      )}
       {isNew && type === 'income' && category === 'foalSale' && <UncountedIncomeNotice horseId={horseId} />}
       <RadioField
         control={control}

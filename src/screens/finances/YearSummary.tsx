@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { Chip, ChipScroller } from '@/components/controls/Chip';
+import { Chip } from '@/components/controls/Chip';
 import { Card } from '@/components/layout/Card';
-import { Column } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { useSettings } from '@/hooks/settings';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { formatSignedMoney } from '@/i18n/moneyLabels';
@@ -49,7 +49,7 @@ export function YearSummary({ totals, filterHorse, onFilterChange }: YearSummary
         </Card>
       ))}
       {(mainTotals ?? filterHorse) && (
-        <ChipScroller>
+        <Row>
           <Chip
             hasMenu
             label={filterHorse?.name ?? t('finances:list.filterByHorse')}
@@ -66,7 +66,7 @@ export function YearSummary({ totals, filterHorse, onFilterChange }: YearSummary
               onPress={() => setAreCategoriesVisible(!areCategoriesVisible)}
             />
           )}
-        </ChipScroller>
+        </Row>
       )}
       {mainTotals && areCategoriesVisible && <CategoryTotalsCard totals={mainTotals} />}
       {isPickerOpen && (

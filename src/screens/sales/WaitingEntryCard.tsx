@@ -28,6 +28,7 @@ interface WaitingEntryCardProps {
 
 function getFoalBadge(t: Translate, { foalName: name, foalStatus }: WaitingListItem): BadgeProps | null {
   if (name === null) return null;
+  if (foalStatus === null) return { tone: 'neutral', icon: 'link-variant', label: name };
   return foalStatus === 'sold'
     ? { tone: 'success', icon: 'check', label: t('sales:waitingList.foalSold', { name }) }
     : { tone: 'info', icon: 'link-variant', label: t('sales:waitingList.foalReserved', { name }) };

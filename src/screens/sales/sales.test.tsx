@@ -11,9 +11,13 @@ import { insertFoal } from '@test/factories/horses';
 import { createReservedFoalDevice, insertDeposit, insertWaitingEntry } from '@test/factories/sales';
 import { createTestDevice, readAllRows, type TestDevice } from '@test/testDevice';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { getHorseSale, listContracts } from '@/storage/repositories/sales/contractQueries';
 import { listWaitingEntries } from '@/storage/repositories/sales/waitingEntries';
+
+// Views have no native tag in Jest, so Reanimated would warn about the scroll view of the sortable list.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Buyer A has reserved Cinnamon, and Buyer B is waiting. */
 async function openWaitingList() {
@@ -100,6 +104,16 @@ describe('contract editor', () => {
     await pressControl('radio', 'Purchase');
 
     expect(screen.getByLabelText('Terms')).toHaveDisplayValue('Collected at weaning.');
+  });
+
+  it('clears the buyer inherited from a reservation when the type changes to a new reservation', async () => {
+    const { services } = await createReservedFoalDevice();
+    await openFoalTab(services);
+    await pressButton('Write purchase contract');
+
+    await pressControl('radio', 'Reservation');
+
+    expect(screen.getByLabelText('Buyer’s name')).toHaveDisplayValue('');
   });
 
   it('changes nothing when a contract is opened and saved', async () => {

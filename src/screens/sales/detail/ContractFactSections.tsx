@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout/Section';
 import { type Fact, FactList } from '@/components/lists/FactList';
+import { useShowMenu } from '@/components/overlays/MenuProvider';
 import { formatBirthDate, formatBreed, formatColour, formatSex } from '@/i18n/horseLabels';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import type { Localization } from '@/i18n/localization';
@@ -10,17 +11,27 @@ import type { Contract } from '@/models/sales/contract';
 import { getSnapshotHorse } from '@/models/sales/contractSnapshot';
 import { useStackNavigation } from '@/screens/routes';
 
+import { useContactItems } from '../useContactItems';
+
 function joinLines(...lines: (string | null)[]): string {
   return lines.filter(Boolean).join('\n');
 }
 
-function listPartyFacts({ t }: Localization, contract: Contract): Fact[] {
+function useBuyerFact({ buyerName, buyerAddress, buyerContact }: Contract): Fact {
+  const { t } = useLocalization();
+  const showMenu = useShowMenu();
+  const items = useContactItems(buyerName, buyerContact);
+  return {
+    label: t('sales:groups.buyer'),
+    // The zero-width space lets a long mail address wrap at its "@".
+    value: joinLines(buyerName, buyerAddress, buyerContact).replaceAll('@', '\u200b@'),
+    onPress: items.length === 0 ? undefined : () => showMenu({ title: buyerName, items }),
+  };
+}
+
+function listSellerFacts({ t }: Localization, contract: Contract): Fact[] {
   const { sellerStableName, sellerOwnerName, sellerAddress, sellerContact } = contract;
   return [
-    {
-      label: t('sales:groups.buyer'),
-      value: joinLines(contract.buyerName, contract.buyerAddress, contract.buyerContact),
-    },
     {
       label: t('sales:groups.seller'),
       value: joinLines(sellerStableName, sellerOwnerName, sellerAddress, sellerContact),
@@ -63,6 +74,7 @@ export function ContractFactSections({ contract }: { contract: Contract }): Reac
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useStackNavigation();
+  const buyerFact = useBuyerFact(contract);
   const nameFact: Fact = {
     label: t('horses:fields.name'),
     value: contract.horseName,
@@ -71,7 +83,7 @@ export function ContractFactSections({ contract }: { contract: Contract }): Reac
   return (
     <>
       <Section title={t('sales:groups.parties')}>
-        <FactList facts={listPartyFacts(localization, contract)} />
+        <FactList facts={[buyerFact, ...listSellerFacts(localization, contract)]} />
       </Section>
       <Section title={t('finances:fields.horse')}>
         <FactList facts={[nameFact, ...listIdentityFacts(localization, contract)]} />

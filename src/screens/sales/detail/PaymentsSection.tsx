@@ -49,7 +49,7 @@ export function PaymentsSection({ contract }: { contract: ContractDetail }): Rea
   return (
     <Section title={t('sales:groups.payments')} action={isActive ? addAction : undefined}>
       {isActive &&
-        contract.unlinkedIncome.map((income) => (
+        contract.linkableIncome.map((income) => (
           <UnlinkedIncomeNotice key={income.id} income={income} contractId={contract.id} />
         ))}
       {payments.length === 0 ? (

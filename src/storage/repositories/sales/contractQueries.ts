@@ -9,7 +9,13 @@ import {
   getInheritedValues,
 } from '@/models/sales/contract';
 import { areSnapshotsEqual, type ContractSnapshot, createContractSnapshot } from '@/models/sales/contractSnapshot';
-import { type ContractDetail, type ContractWithPayments, type HorseSale, isActiveContract } from '@/models/sales/sale';
+import {
+  type ContractDetail,
+  type ContractWithPayments,
+  type HorseSale,
+  isActiveContract,
+  listLinkableIncome,
+} from '@/models/sales/sale';
 import type { Database, Session } from '@/storage/database';
 import { selectTransactions } from '@/storage/repositories/finances/transactionQueries';
 import { getHorseDetail } from '@/storage/repositories/horses/horseDetail';
@@ -80,10 +86,11 @@ export function getContractDetail(database: Database, contractId: string): Promi
     const { horseId } = await getContract(session, contractId);
     const matchingContracts = (await listHorseContracts(session, horseId)).filter(({ id }) => id === contractId);
     const contract = requireRow(matchingContracts, contractId);
-    if (horseId === null) return { ...contract, foalStatus: null, unlinkedIncome: [], isSnapshotOutdated: false };
-    const { foalStatus, unlinkedIncome } = await getHorseSale(session, horseId);
+    if (horseId === null) return { ...contract, foalStatus: null, linkableIncome: [], isSnapshotOutdated: false };
+    const sale = await getHorseSale(session, horseId);
+    const linkableIncome = listLinkableIncome(sale, contract.buyerName);
     const isSnapshotOutdated = !areSnapshotsEqual(contract, await getCurrentSnapshot(session, horseId));
-    return { ...contract, foalStatus, unlinkedIncome, isSnapshotOutdated };
+    return { ...contract, foalStatus: sale.foalStatus, linkableIncome, isSnapshotOutdated };
   });
 }
 

@@ -111,6 +111,19 @@ describe('the income suggested for a sold foal', () => {
   });
 });
 
+describe('the income offered for linking to a contract', () => {
+  it.each([
+    [null, 1],
+    ['buyer a', 1],
+    ['Buyer B', 0],
+  ])('with counterparty %s has %d transactions', async (counterparty, expectedCount) => {
+    const { database, reservation } = await createReservedFoalDevice();
+    await insertDeposit(database, reservation, { contractId: null, counterparty });
+
+    expect((await getContractDetail(database, reservation.id)).linkableIncome).toHaveLength(expectedCount);
+  });
+});
+
 describe('listSaleSteps', () => {
   it('starts with the unpaid part of the deposit', async () => {
     const { database, reservation } = await createReservedFoalDevice();
