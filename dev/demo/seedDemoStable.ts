@@ -9,6 +9,10 @@ import { horses } from '@/storage/schema';
 
 import type { DemoContext } from './demoContext';
 import { seedBreeding } from './seedBreeding';
+import { seedPedigree } from './seedPedigree';
+import { seedCare } from './seedCare';
+import { seedFinances } from './seedFinances';
+import { seedSales } from './seedSales';
 import { seedHorses } from './seedHorses';
 
 /** Writes the demo stable through the repositories, with every date relative to today. */
@@ -33,4 +37,8 @@ export async function seedDemoStable(session: Session, services: Services): Prom
   });
   await seedHorses(context);
   await seedBreeding(context);
+  await seedPedigree(context);
+  await seedCare(context);
+  await seedFinances(context);
+  await seedSales(context);
 }

@@ -1,4 +1,9 @@
 import type { BreedingErrorCode } from './breeding/errorCodes';
+import type { CareErrorCode } from './care/errorCodes';
+import type { FinancesErrorCode } from './finances/errorCodes';
+import type { SalesErrorCode } from './sales/errorCodes';
+import type { ImporterErrorCode } from './importer/errorCodes';
+import type { BackupErrorCode } from './backup/errorCodes';
 import type { FoalingErrorCode } from './foaling/errorCodes';
 import type { HorsesErrorCode } from './horses/errorCodes';
 
@@ -9,6 +14,11 @@ export type ErrorCode =
   | 'common:errors.databaseTooNew'
   | 'common:errors.required'
   | BreedingErrorCode
+  | CareErrorCode
+  | FinancesErrorCode
+  | SalesErrorCode
+  | ImporterErrorCode
+  | BackupErrorCode
   | FoalingErrorCode
   | HorsesErrorCode;
 

@@ -6,6 +6,13 @@ import { OnboardingScreen } from '@/screens/startup/OnboardingScreen';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { breedingScreens } from './breedingScreens';
+import { pedigreeScreens } from './pedigreeScreens';
+import { careScreens } from './careScreens';
+import { financesScreens } from './financesScreens';
+import { salesScreens } from './salesScreens';
+import { importerScreens } from './importerScreens';
+import { backupScreens } from './backupScreens';
+import { settingsScreens } from './settingsScreens';
 import { foalingScreens } from './foalingScreens';
 import { horsesScreens } from './horsesScreens';
 import { Stack } from './stack';
@@ -28,6 +35,13 @@ export function RootNavigator(): ReactElement {
             {horsesScreens}
             {breedingScreens}
             {foalingScreens}
+            {settingsScreens}
+            {backupScreens}
+            {importerScreens}
+            {salesScreens}
+            {financesScreens}
+            {careScreens}
+            {pedigreeScreens}
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { HorsesScreen } from '@/screens/horses/list/HorsesScreen';
+import { FinancesScreen } from '@/screens/finances/FinancesScreen';
+import { WaitingListScreen } from '@/screens/sales/WaitingListScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import type { TabRoutes } from '@/screens/routes';
 
 import { TabBar } from './TabBar';
@@ -14,6 +17,9 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Horses" component={HorsesScreen} options={{ title: t('common:tabs.horses') }} />
+      <Tabs.Screen name="Finances" component={FinancesScreen} options={{ title: t('common:tabs.finances') }} />
+      <Tabs.Screen name="WaitingList" component={WaitingListScreen} options={{ title: t('common:tabs.waitingList') }} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t('common:tabs.settings') }} />
     </Tabs.Navigator>
   );
 }

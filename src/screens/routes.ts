@@ -2,11 +2,21 @@ import { type NavigatorScreenParams, type RouteProp, useNavigation } from '@reac
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { BreedingRoutes } from './breeding/routes';
+import type { PedigreeRoutes } from './pedigree/routes';
+import type { CareRoutes } from './care/routes';
+import type { FinancesRoutes } from './finances/routes';
+import type { SalesRoutes } from './sales/routes';
+import type { ImporterRoutes } from './importer/routes';
+import type { BackupRoutes } from './backup/routes';
+import type { SettingsRoutes } from './settings/routes';
 import type { FoalingRoutes } from './foaling/routes';
 import type { HorsesRoutes } from './horses/routes';
 
 export type TabRoutes = {
   Horses: undefined;
+  Finances: undefined;
+  WaitingList: undefined;
+  Settings: undefined;
 };
 
 export type StackRoutes = {
@@ -14,7 +24,14 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & HorsesRoutes &
   BreedingRoutes &
-  FoalingRoutes;
+  FoalingRoutes &
+  SettingsRoutes &
+  BackupRoutes &
+  ImporterRoutes &
+  SalesRoutes &
+  FinancesRoutes &
+  CareRoutes &
+  PedigreeRoutes;
 
 export interface RouteProps<RouteName extends keyof StackRoutes> {
   route: RouteProp<StackRoutes, RouteName>;

@@ -17,6 +17,7 @@ import { SPACING } from '@/theme/tokens';
 import { HorseCardList } from '../HorseCardList';
 import { EmptyStable } from './EmptyStable';
 import { HorseFilterChips } from './HorseFilterChips';
+import { HorsesMenu } from './HorsesMenu';
 
 export function HorsesScreen(): ReactElement {
   const { t } = useLocalization();
@@ -46,7 +47,7 @@ export function HorsesScreen(): ReactElement {
   );
 
   return (
-    <TabScreen title={t('horses:list.title')}>
+    <TabScreen title={t('horses:list.title')} actions={<HorsesMenu />}>
       <QueryView query={listQuery}>
         {({ horses, hasArchive }) => {
           if (horses.length === 0 && !hasArchive && !filters.isArchived) return <EmptyStable />;
