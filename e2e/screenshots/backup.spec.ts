@@ -17,6 +17,7 @@ test('backing up and restoring', async ({ app, page, t }) => {
   await app.pressControl('radio', t('backup:automatic.off'));
   await app.captureScreen('backup/empty');
   await app.pressButton(t('backup:actions.chooseDirectory'));
+  await page.getByText(t('backup:status.protectedTitle')).waitFor();
   await app.pressControl('radio', t('backup:automatic.weekly'));
 
   const backup = await downloadExport(app, t);

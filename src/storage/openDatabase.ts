@@ -4,6 +4,9 @@ import type { SqlConnection } from '@/services/SqlDriver';
 import { createDatabase, type DatabaseServices, type RootDatabase, runTransaction } from './database';
 import bundledMigrationScripts from './migrations/scripts.json';
 
+/** Up to 32 MiB, allocated on demand. With the default 2 MB, a bulk write rewrites each index page many times. */
+export const PAGE_CACHE_PRAGMA = 'PRAGMA cache_size = -32768';
+
 /** Foreign keys are off while a migration rebuilds tables, so they are checked before the commit instead. */
 async function runMigration(connection: SqlConnection, script: string, targetVersion: number): Promise<void> {
   await runTransaction(connection, async () => {
@@ -32,7 +35,7 @@ async function prepareConnection(connection: SqlConnection, migrationScripts: re
   for (const [index, script] of migrationScripts.entries()) {
     if (index >= storedVersion) await runMigration(connection, script, index + 1);
   }
-  await connection.executeScript('PRAGMA foreign_keys = ON');
+  await connection.executeScript(`PRAGMA foreign_keys = ON; ${PAGE_CACHE_PRAGMA}`);
 }
 
 /** Opens and migrates the database. One written by a newer release is refused and left untouched. */

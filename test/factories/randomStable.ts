@@ -61,7 +61,7 @@ function listColumnValues(key: SchemaKey, column: SQLiteColumn, rowIndex: number
 }
 
 function createRowArbitrary(key: SchemaKey, rowIndex: number): fc.Arbitrary<Row> {
-  const entries = getTableConfig(schema[key]).columns.map((column) => {
+  const entries = getTableConfig(schema[key]).columns.map((column: SQLiteColumn) => {
     const valueArbitrary = fc.constantFrom(...listColumnValues(key, column, rowIndex));
     return [column.name, column.notNull ? valueArbitrary : fc.option(valueArbitrary, { freq: 3 })] as const;
   });

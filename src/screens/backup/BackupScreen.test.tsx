@@ -69,6 +69,17 @@ describe('saving', () => {
     expect(screen.getByText(/^1 photo or document file was missing/)).toBeOnTheScreen();
   });
 
+  it('exports a saved backup', async () => {
+    const device = await createDeviceWithMare();
+    await saveManualBackup(device.services);
+    await openBackupScreen(device);
+
+    await pressButton(/Manual/);
+    await pressButton('Export this backup');
+
+    expect(device.services.shareSheet.sharedFiles[0]?.name).toMatch(/^Foalio-2026-01-23T090000Z-manual-/);
+  });
+
   it('deletes a backup after confirmation', async () => {
     const device = await createDeviceWithMare();
     await saveManualBackup(device.services);

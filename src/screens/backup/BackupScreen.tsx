@@ -79,7 +79,7 @@ export function BackupScreen(): ReactElement {
                 />
               </ListCard>
             </Section>
-            <SavedBackupsSection overview={overview} onRestore={restoreEntry} />
+            <SavedBackupsSection overview={overview} onRestore={restoreEntry} onShare={saveActions.shareEntry} />
           </ScrollContent>
         )}
       </QueryView>

@@ -9,7 +9,7 @@ import { type RestoreSummary, SUMMARY_CATEGORIES } from '@/models/backup/restore
 import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
-const COLUMN_WIDTH = 76;
+const COLUMN_WIDTH = 70;
 
 interface CountRowProps {
   label: string;
@@ -26,7 +26,7 @@ interface TableRowProps {
 
 function TableRow({ label, accessibilityLabel, currentCell, backupCell }: TableRowProps): ReactElement {
   const { isCompact, textScale } = useTheme();
-  const cellStyle = [styles.cell, isCompact ? styles.expanded : { width: COLUMN_WIDTH * textScale }];
+  const cellStyle = [styles.cell, isCompact ? styles.halfWidth : { width: COLUMN_WIDTH * textScale }];
   return (
     <View accessible aria-label={accessibilityLabel} style={styles.row}>
       <View style={isCompact ? styles.fullWidth : styles.expanded}>
@@ -95,8 +95,15 @@ export function CountComparison({ summary }: { summary: RestoreSummary }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: SPACING.md,
+  },
   cell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   expanded: { flex: 1 },
+  halfWidth: { width: '50%' },
   fullWidth: { width: '100%' },
 });

@@ -16,9 +16,10 @@ import { BackupList } from './BackupList';
 interface SavedBackupsSectionProps {
   overview: BackupOverview;
   onRestore: (entry: BackupEntry) => void;
+  onShare: (entry: BackupEntry) => void;
 }
 
-export function SavedBackupsSection({ overview, onRestore }: SavedBackupsSectionProps): ReactElement {
+export function SavedBackupsSection({ overview, onRestore, onShare }: SavedBackupsSectionProps): ReactElement {
   const { t, formatDateTime } = useLocalization();
   const { deleteBackup } = useBackupCommands();
   const { requestConfirmation } = useDialogs();
@@ -45,6 +46,11 @@ export function SavedBackupsSection({ overview, onRestore }: SavedBackupsSection
       title: formatDateTime(entry.createdAt),
       items: [
         { icon: 'backup-restore', label: restoreLabel, onPress: () => onRestore(entry) },
+        entry.target === 'device' && {
+          icon: 'export-variant',
+          label: t('backup:actions.export'),
+          onPress: () => onShare(entry),
+        },
         {
           icon: 'trash-can-outline',
           label: t('common:actions.delete'),

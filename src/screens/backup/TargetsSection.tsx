@@ -63,10 +63,12 @@ function ExternalTargetRow({ overview, actions }: TargetsSectionProps): ReactEle
   const { t } = useLocalization();
   const { kind, status, directoryName } = overview.externalLocation;
   const state = overview.state.external;
+  const newestEntry = overview.entries.find(({ target }) => target === 'external');
+  const hasFailed = state.failure !== null || newestEntry?.uploadProblem === 'failed';
   const hints = {
     notChosen: t('backup:targets.notChosen'),
     unavailable: t(`backup:errors.${kind}Unavailable`),
-    available: state.failure !== null && t(`backup:errors.${kind}Failed`),
+    available: hasFailed && t(`backup:errors.${kind}Failed`),
   };
   const directoryLabel =
     status === 'available' ? t('backup:actions.changeDirectory') : t('backup:actions.chooseDirectory');

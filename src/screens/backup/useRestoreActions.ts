@@ -22,6 +22,7 @@ export function useRestoreActions({ runTask }: BackupTask, onRestored?: () => vo
       const path = await getPath(controls);
       if (path === null) return;
       const { confirmRestore, reportProgress } = controls;
+      reportProgress('validating', 0);
       if ((await importBackup({ path, confirmRestore, onProgress: reportProgress })) === 'cancelled') return;
       haptics.playSuccess();
       showToast(t('backup:results.restored'));

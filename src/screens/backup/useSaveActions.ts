@@ -2,6 +2,7 @@ import { useShowToast } from '@/components/overlays/ToastProvider';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useBackupCommands } from '@/hooks/backup';
 import { useLocalization } from '@/i18n/LocalizationProvider';
+import type { BackupEntry } from '@/models/backup/backupFile';
 import { BACKUP_MEDIA_TYPE } from '@/models/backup/backupFormat';
 import { useServices } from '@/services/Services';
 
@@ -12,17 +13,20 @@ export interface SaveActions {
   /** Asks for a directory and saves a backup there at once. */
   saveToNewDirectory: () => void;
   shareBackup: () => void;
+  shareEntry: (entry: BackupEntry) => void;
 }
 
 export function useSaveActions({ runTask }: BackupTask): SaveActions {
   const { t } = useLocalization();
   const { externalBackupStore, shareSheet } = useServices();
-  const { saveManualBackup, writeExportFile } = useBackupCommands();
+  const { downloadBackup, saveManualBackup, writeExportFile } = useBackupCommands();
   const { showError, showMessage } = useDialogs();
   const showToast = useShowToast();
   const errorTitle = t('backup:errors.notSavedTitle');
 
   async function saveAndReport({ reportProgress }: TaskControls): Promise<void> {
+    // The first report of the backup itself comes late when an automatic backup is still running.
+    reportProgress('saving', 0);
     const { externalError } = await saveManualBackup((fraction) => reportProgress('saving', fraction));
     if (externalError) showError(externalError, t('backup:results.savedOnDeviceOnly'));
     else showToast(t('backup:results.saved'));
@@ -34,8 +38,13 @@ export function useSaveActions({ runTask }: BackupTask): SaveActions {
       runTask(errorTitle, async (controls) => {
         if (await externalBackupStore.chooseDirectory?.()) await saveAndReport(controls);
       }),
+    shareEntry: (entry) =>
+      runTask(t('backup:errors.notExportedTitle'), async () =>
+        shareSheet.shareFile(await downloadBackup(entry), BACKUP_MEDIA_TYPE),
+      ),
     shareBackup: () =>
-      runTask(errorTitle, async ({ reportProgress }) => {
+      runTask(t('backup:errors.notExportedTitle'), async ({ reportProgress }) => {
+        reportProgress('saving', 0);
         const { path, missingFileCount: count } = await writeExportFile((fraction) =>
           reportProgress('saving', fraction),
         );

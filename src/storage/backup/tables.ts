@@ -16,7 +16,7 @@ export interface TableDescriptor {
 /** Lists every backed-up table. It derives from the Drizzle schema, so a new table or column cannot be missed. */
 export function listTables(): TableDescriptor[] {
   return Object.entries(schema).map(([key, table]) => {
-    const { name, columns } = getTableConfig(table);
+    const { name, columns }: Pick<TableDescriptor, 'name' | 'columns'> = getTableConfig(table);
     return {
       name,
       columns,

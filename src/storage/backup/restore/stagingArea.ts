@@ -4,6 +4,7 @@ import { createRefusal, embeddedFileSchema, parseBackupValue } from '@/models/ba
 import { TEMPORARY_DIRECTORY } from '@/services/FileStore';
 import type { SqlConnection } from '@/services/SqlDriver';
 import migrationScripts from '@/storage/migrations/scripts.json';
+import { PAGE_CACHE_PRAGMA } from '@/storage/openDatabase';
 import { deleteUnreferencedFiles } from '@/storage/photos/storedFiles';
 
 import type { BackupServices } from '../backupServices';
@@ -29,7 +30,7 @@ export interface StagingArea {
 }
 
 async function createStagingTables(connection: SqlConnection): Promise<void> {
-  await connection.executeScript('PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF');
+  await connection.executeScript(`PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; ${PAGE_CACHE_PRAGMA}`);
   for (const script of migrationScripts) await connection.executeScript(script);
   // Validation needs only the unique indexes. The transaction stays open, because the database is discarded anyway.
   const indexRows = await connection.query("SELECT name FROM sqlite_schema WHERE sql LIKE 'CREATE INDEX%'");
