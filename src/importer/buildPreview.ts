@@ -79,6 +79,7 @@ export function buildPreview(source: PreviewSource, { today, storedHorses, choic
     sheetNames: tables.map(({ name }) => name),
     sheetIndex,
     isHeaderRecognised: table.header !== null,
+    titleRowCount: table.header?.rowIndex ?? 0,
     columns,
     // The other questions depend on the decoded text.
     questions:

@@ -43,6 +43,14 @@ describe('column recognition', () => {
     ]);
   });
 
+  it('does not take a data row with the word Horse for the header', async () => {
+    expect((await previewFile('Amber,Mare,Pony\nBella,Mare,Horse')).isHeaderRecognised).toBe(false);
+  });
+
+  it('counts the rows ignored above the header', async () => {
+    expect((await previewFile('Sample Stud\n\nJanuary\nName,Sex\nBella,Mare')).titleRowCount).toBe(2);
+  });
+
   it('marks an unknown column as unmapped', async () => {
     const { columns } = await previewFile('Name,Paddock\nBella,North');
 

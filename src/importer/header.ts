@@ -2,6 +2,7 @@ import type { ColumnTarget } from '@/models/importer/importPreview';
 import { type Language, LANGUAGES } from '@/models/settings/settings';
 
 import { HEADER_INDEX } from './vocabulary/headers';
+import { SEX_WORD_INDEX } from './vocabulary/sexes';
 import { createTermKey, findUniqueValue, type Meaning } from './vocabulary/termIndex';
 
 /** The header is searched for among this many non-empty rows. */
@@ -23,7 +24,7 @@ function listMeanings(cell: string): Meaning<ColumnTarget>[] {
   return HEADER_INDEX.get(createTermKey(cell)) ?? parts.flatMap((part) => HEADER_INDEX.get(createTermKey(part)) ?? []);
 }
 
-function parseHeader(cells: readonly string[], rowIndex: number): Header {
+function parseHeader(cells: readonly string[], rowIndex: number): Header | null {
   const cellMeanings = cells.map(listMeanings);
   const matchCounts = LANGUAGES.map(
     (language) => cellMeanings.filter((meanings) => meanings.some((meaning) => meaning.language === language)).length,
@@ -31,15 +32,20 @@ function parseHeader(cells: readonly string[], rowIndex: number): Header {
   const languages = LANGUAGES.filter((_language, index) => matchCounts[index] === Math.max(...matchCounts));
   // Without accents, Slovak "kôň" (horse) equals Swedish "kön" (sex), so the row's own languages come first.
   const targets = cellMeanings.map((meanings) => findUniqueValue(meanings, languages) ?? findUniqueValue(meanings));
-  return { rowIndex, targets, languages, score: new Set(targets.filter(Boolean)).size };
+  const score = new Set(targets.filter(Boolean)).size;
+
+  // A single match can be data: a horse called Chip, or "Horse" in a column of types beside its sex.
+  const hasSexWord = cells.some((cell) => SEX_WORD_INDEX.has(createTermKey(cell)));
+  const isHeader = score > 1 || (targets.includes('name') && !hasSexWord);
+  return isHeader ? { rowIndex, targets, languages, score } : null;
 }
 
-/** Returns the first of the rows that name the most fields. One match other than the name could be a horse, "Chip". */
+/** Returns the first of the rows that name the most fields. */
 export function findHeader(rows: readonly { cells: readonly string[] }[]): Header | null {
   const headers = rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map(({ cells }, rowIndex) => parseHeader(cells, rowIndex))
-    .filter(({ score, targets }) => score > 1 || targets.includes('name'));
+    .filter((header) => header !== null);
   return headers[findBestHeaderIndex(headers)] ?? null;
 }
 

@@ -6,7 +6,7 @@ import { buildPreview } from './buildPreview';
 import { createEncodingQuestion } from './encodingQuestion';
 import { readTables, type SheetFile } from './readTables';
 
-export interface HorseSheetInput extends SheetFile {
+interface HorseSheetInput extends SheetFile {
   /** The app's language. It decides a colour word when the header fits several languages, but never a sex or a date. */
   language: Language;
 }

@@ -9,7 +9,10 @@ function previewSexes(header: string, texts: string[], choices: ImportChoices = 
 describe('sex words and letters', () => {
   it.each([
     ['stallion', ['hřebeček', 'žrebec', 'COLT', 'Hengstfohlen', 'étalon', 'potro', 'stallone', 'ogier', 'hingst']],
-    ['mare', ['klisnička', 'kobylka', 'filly', 'Stutfohlen', 'pouliche', 'potra', 'puledra', 'klaczka', 'stoföl']],
+    [
+      'mare',
+      ['klisnička', 'kobylka', 'filly', 'Ｍａｒｅ', 'Stutfohlen', 'pouliche', 'potra', 'puledra', 'klaczka', 'stoföl'],
+    ],
     ['gelding', ['valach', 'gelding', 'Wallach', 'hongre', 'castrado', 'castrone', 'WAŁACH', 'valack']],
   ])('reads the words for %s under any header', async (expected, texts) => {
     const { horses } = await previewSexes('Name,Sex', texts);

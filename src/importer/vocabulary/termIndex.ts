@@ -3,7 +3,7 @@ import { createSearchKey } from '@/models/searchText';
 import { type Language, LANGUAGES } from '@/models/settings/settings';
 
 /** Per value and language, its terms separated by commas. */
-export type Vocabulary<Value extends string> = Record<Value, Partial<Record<Language, string>>>;
+type Vocabulary<Value extends string> = Record<Value, Partial<Record<Language, string>>>;
 
 export interface Meaning<Value> {
   termKey: string;

@@ -75,6 +75,8 @@ export interface ImportPreview {
   sheetNames: string[];
   sheetIndex: number;
   isHeaderRecognised: boolean;
+  /** The non-empty rows above the header, which are not read. */
+  titleRowCount: number;
   columns: ImportColumn[];
   questions: ImportQuestions;
   rows: ImportRow[];

@@ -54,6 +54,11 @@ export function FileCard({ preview, fileName, isOpening, onChooseFile, onChange 
           {t('importer:file.duplicates', { count: duplicateCount })}
         </AppText>
       )}
+      {preview.titleRowCount > 0 && (
+        <AppText variant="detail" color="secondaryText">
+          {t('importer:file.titleRows', { count: preview.titleRowCount })}
+        </AppText>
+      )}
       {sheetNames.length > 1 && (
         <FieldFrame label={t('importer:file.sheet')} hint={t('importer:file.sheetHint')}>
           <Select
