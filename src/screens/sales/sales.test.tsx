@@ -136,6 +136,15 @@ describe('contract editor', () => {
     expect(await listContracts(database)).toMatchObject([{ price: 12_000_000, deposit: 2_000_000, currency: 'KWD' }]);
   });
 
+  it('explains a deposit above the price beside the field', async () => {
+    await openContractEditor();
+    await typeText('Deposit', '12001');
+
+    await pressButton('Save contract');
+
+    expect(screen.getByText('The deposit cannot be more than the price.')).toBeOnTheScreen();
+  });
+
   it('returns to the list after a deletion', async () => {
     const { services } = await openContractEditor();
 
