@@ -51,6 +51,16 @@ describe('a round trip', () => {
     await fc.assert(property, { seed: 6, numRuns: 30, endOnFailure: true });
   });
 
+  it('keeps every value of random stables after minification', async () => {
+    const property = fc.asyncProperty(createStableArbitrary(), async (stable) => {
+      const source = await createTestDevice();
+      await insertRandomStable(source, stable);
+
+      expect(await transferToNewDevice(source, (text) => text.replaceAll('\n', ''))).toEqual(await readAllData(source));
+    });
+    await fc.assert(property, { seed: 7, numRuns: 10, endOnFailure: true });
+  });
+
   it('keeps the demo stable', async () => {
     const source = await createTestDevice();
     await source.database.write((session) => seedDemoStable(session, source.services));
@@ -86,6 +96,13 @@ describe('a round trip', () => {
     const source = await createDeviceWithMare();
 
     expect(await transferToNewDevice(source, transformText)).toEqual(await readAllData(source));
+  });
+
+  it('keeps a photo whose line is too long to parse at once', async () => {
+    const source = await createDeviceWithMare();
+    source.services.fileStore.files.set(source.photoPath, new Uint8Array(1_700_000).fill(7));
+
+    expect(await transferToNewDevice(source)).toEqual(await readAllData(source));
   });
 
   it('keeps the rows of a backup whose photo was missing', async () => {

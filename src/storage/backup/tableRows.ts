@@ -46,8 +46,9 @@ export async function insertJsonRows(
   rowsJson: string,
 ): Promise<number> {
   await connection.query(
-    `INSERT INTO "${name}" (${columnNames.map((columnName) => `"${columnName}"`).join(', ')})
-     SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(CAST(? AS TEXT))
+    `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(CAST(? AS TEXT)))
+     INSERT INTO "${name}" (${columnNames.map((columnName) => `"${columnName}"`).join(', ')})
+     SELECT ${columnNames.map((_, index) => `json_extract(cells, '$[${index}]')`).join(', ')} FROM batch
      WHERE true ON CONFLICT DO NOTHING`,
     // Bytes are copied as they are, whereas a driver converts a string character by character.
     [new TextEncoder().encode(rowsJson)],

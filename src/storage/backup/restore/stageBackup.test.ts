@@ -58,6 +58,11 @@ const REFUSALS: [string, RefusalCause, TextChange][] = [
   ['a duplicate id', 'invalidRecord', editDocument(({ tables }) => tables.horses?.push(tables.horses[1] ?? []))],
   ['a removed row', 'countMismatch', editDocument(({ tables }) => tables.heatCycles?.pop())],
   ['a removed table', 'countMismatch', editDocument(({ tables }) => delete tables.foalings)],
+  [
+    'a table that is an object',
+    'countMismatch',
+    editDocument(({ tables }) => Object.assign(tables, { horses: { 0: [] } })),
+  ],
   ['a removed photo', 'countMismatch', editDocument(({ files }) => files.pop())],
   ['a renamed photo', 'countMismatch', editFirstFile({ path: 'photos/other.jpg' })],
   ['a reference to an absent mare', 'brokenReference', setFirstRowValue('heatCycles', 'mareId', () => 'absent')],

@@ -5,29 +5,15 @@ import {
   parseBackupValue,
 } from '@/models/backup/backupFormat';
 import { DomainError } from '@/models/DomainError';
-import type { FileStore } from '@/services/FileStore';
 
 import type { BackupServices } from '../backupServices';
 import { assertFreeSpace } from '../diskSpace';
 import { createProgressCounter, type ProgressListener } from '../progress';
+import { sumNumbers } from '../tableContents';
 import { assertConsistentBackup } from './consistencyChecks';
 import type { ParsedValues } from './documentParser';
+import { readLines } from './readLines';
 import { stageFile, stageRows, type StagingArea } from './stagingArea';
-
-const CHUNK_BYTES = 64 * 1024;
-
-async function* readChunks(fileStore: FileStore, path: string): AsyncGenerator<Uint8Array> {
-  const reader = await fileStore.openReader(path);
-  try {
-    while (true) {
-      const chunk = await reader.readChunk(CHUNK_BYTES);
-      if (chunk.length === 0) return;
-      yield chunk;
-    }
-  } finally {
-    await reader.close();
-  }
-}
 
 /** Stages `values`, and returns the refusal of the first invalid one, or null. */
 async function stageValues(
@@ -59,12 +45,12 @@ export async function stageBackup(
   // Imported on demand, so that startup does not evaluate the stream parser.
   const parser = (await import('./documentParser')).createDocumentParser();
   let refusal: DomainError | null = null;
-  for await (const chunk of readChunks(services.fileStore, path)) {
-    const values = parser.parseChunk(chunk);
+  for await (const lines of readLines(services.fileStore, path)) {
+    const values = parser.parseLines(lines);
     refusal ??= await stageValues(area, services, values);
     // With reordered keys the version can come last, and a newer backup must not be reported as damaged.
     if (refusal && parser.isFormatKnown()) throw refusal;
-    await countProgress(chunk.length);
+    await countProgress(sumNumbers(lines.map((line) => line.length)));
   }
 
   const headerMembers = parser.finishParsing();
