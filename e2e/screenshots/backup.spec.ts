@@ -48,7 +48,7 @@ test('iCloud failures', async ({ app, page, t }) => {
   await app.captureScreen('backup/icloud-signed-out', 2);
 
   await configureExternalStore(app, { locationName: 'icloud', uploadProblem: 'failed' });
-  await app.pressButton(t('backup:actions.saveToIcloud'));
+  await app.pressButton(t('backup:actions.backUpNow'));
   await page.getByText(t('backup:list.uploadFailed')).first().scrollIntoViewIfNeeded();
   await app.captureScreen('backup/icloud-upload-failed', 1);
 });

@@ -8,6 +8,7 @@ import type { IsoDate } from '@/models/dates';
 import { TEMPORARY_DIRECTORY } from '@/services/FileStore';
 import { useServices } from '@/services/Services';
 import { isBackupReminderDue, runAutomaticBackup } from '@/storage/backup/automaticBackup';
+import { setIcloudEnabled } from '@/storage/backup/backupState';
 import { deleteBackup, downloadBackup, getBackupOverview } from '@/storage/backup/backupTargets';
 import { importBackup, type ImportOutcome, type ImportRequest, recoverFromBackup } from '@/storage/backup/importBackup';
 import type { ProgressListener } from '@/storage/backup/progress';
@@ -23,6 +24,7 @@ const AUTOMATIC_BACKUP_DELAY_MS = 8000;
 
 interface BackupCommands {
   saveManualBackup: (onProgress: ProgressListener) => Promise<BackupOutcome>;
+  setIcloudEnabled: (isEnabled: boolean) => Promise<void>;
   writeExportFile: (onProgress: ProgressListener) => ReturnType<typeof writeExportFile>;
   downloadBackup: (entry: BackupEntry) => Promise<string>;
   deleteBackup: (entry: BackupEntry) => Promise<void>;
@@ -35,6 +37,7 @@ export function useBackupCommands(): BackupCommands {
   const database = useContext(DatabaseContext);
   return {
     saveManualBackup: (onProgress) => saveManualBackup(services, onProgress),
+    setIcloudEnabled: (isEnabled) => setIcloudEnabled(services, isEnabled),
     writeExportFile: (onProgress) => writeExportFile(services, onProgress),
     downloadBackup: (entry) => downloadBackup(services, entry),
     deleteBackup: (entry) => deleteBackup(services, entry),

@@ -82,7 +82,7 @@ describe('when each successive SQL statement or file operation fails', () => {
     const completeText = await createBackupText(source);
 
     const { faultyRuns } = await runWithEachFault(source, ({ services }) => {
-      services.externalBackupStore.locationName = 'icloud';
+      services.externalBackupStore.locationName = 'directory';
       return saveManualBackup(services);
     });
 

@@ -14,6 +14,8 @@ export type TargetState = z.infer<typeof targetStateSchema>;
 export const backupStateSchema = z.object({
   device: targetStateSchema,
   external: targetStateSchema,
+  /** Nothing is sent to iCloud until the user turns this on. */
+  isIcloudEnabled: z.boolean(),
   /** The date of the newest backup that the last listing found outside the app. */
   externalCopyAt: instantSchema.nullable(),
   /** The number of files that the latest backup could not include. */
@@ -24,6 +26,7 @@ export type BackupState = z.infer<typeof backupStateSchema>;
 export const INITIAL_BACKUP_STATE: BackupState = {
   device: { lastBackupAt: null, failure: null },
   external: { lastBackupAt: null, failure: null },
+  isIcloudEnabled: false,
   externalCopyAt: null,
   missingFileCount: 0,
 };

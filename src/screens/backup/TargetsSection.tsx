@@ -62,7 +62,7 @@ function TargetRow({ icon, tone, title, state, hint, action }: TargetRowProps): 
 function ExternalTargetRow({ overview, actions }: TargetsSectionProps): ReactElement {
   const { t } = useLocalization();
   const { kind, status, directoryName } = overview.externalLocation;
-  const state = overview.state.external;
+  const { external: state, isIcloudEnabled } = overview.state;
   const newestEntry = overview.entries.find(({ target }) => target === 'external');
   const hasFailed = state.failure !== null || newestEntry?.uploadProblem === 'failed';
   const hints = {
@@ -70,6 +70,9 @@ function ExternalTargetRow({ overview, actions }: TargetsSectionProps): ReactEle
     unavailable: t(`backup:errors.${kind}Unavailable`),
     available: hasFailed && t(`backup:errors.${kind}Failed`),
   };
+  const icloudAction = isIcloudEnabled
+    ? { label: t('backup:actions.disableIcloud'), onPress: actions.disableIcloud }
+    : { label: t('backup:actions.saveToIcloud'), onPress: actions.saveToIcloud };
   const directoryLabel =
     status === 'available' ? t('backup:actions.changeDirectory') : t('backup:actions.chooseDirectory');
   return (
@@ -78,12 +81,8 @@ function ExternalTargetRow({ overview, actions }: TargetsSectionProps): ReactEle
       tone="info"
       title={directoryName ? t('backup:targets.namedDirectory', { name: directoryName }) : t(`backup:targets.${kind}`)}
       state={state}
-      hint={hints[status]}
-      action={
-        kind === 'icloud'
-          ? { label: t('backup:actions.saveToIcloud'), onPress: actions.saveBackup }
-          : { label: directoryLabel, onPress: actions.saveToNewDirectory }
-      }
+      hint={kind === 'icloud' && !isIcloudEnabled ? t('backup:targets.icloudOff') : hints[status]}
+      action={kind === 'icloud' ? icloudAction : { label: directoryLabel, onPress: actions.saveToNewDirectory }}
     />
   );
 }

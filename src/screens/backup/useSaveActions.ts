@@ -10,6 +10,9 @@ import type { BackupTask, TaskControls } from './useBackupTask';
 
 export interface SaveActions {
   saveBackup: () => void;
+  /** Turns iCloud on, for this backup and all later ones. */
+  saveToIcloud: () => void;
+  disableIcloud: () => void;
   /** Asks for a directory and saves a backup there at once. */
   saveToNewDirectory: () => void;
   shareBackup: () => void;
@@ -19,7 +22,7 @@ export interface SaveActions {
 export function useSaveActions({ runTask }: BackupTask): SaveActions {
   const { t } = useLocalization();
   const { externalBackupStore, shareSheet } = useServices();
-  const { downloadBackup, saveManualBackup, writeExportFile } = useBackupCommands();
+  const { downloadBackup, saveManualBackup, setIcloudEnabled, writeExportFile } = useBackupCommands();
   const { showError, showMessage } = useDialogs();
   const showToast = useShowToast();
   const errorTitle = t('backup:errors.notSavedTitle');
@@ -34,6 +37,12 @@ export function useSaveActions({ runTask }: BackupTask): SaveActions {
 
   return {
     saveBackup: () => runTask(errorTitle, saveAndReport),
+    saveToIcloud: () =>
+      runTask(errorTitle, async (controls) => {
+        await setIcloudEnabled(true);
+        await saveAndReport(controls);
+      }),
+    disableIcloud: () => runTask(t('common:errors.notSavedTitle'), () => setIcloudEnabled(false)),
     saveToNewDirectory: () =>
       runTask(errorTitle, async (controls) => {
         if (await externalBackupStore.chooseDirectory?.()) await saveAndReport(controls);

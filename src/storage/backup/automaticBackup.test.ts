@@ -1,11 +1,12 @@
 import { createBackupText, createDeviceWithMare, createImportRequest } from '@test/factories/backup';
+import { insertMare } from '@test/factories/horses';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
 
 import type { BackupTarget } from '@/models/backup/backupFile';
 import { updateSettings } from '@/storage/repositories/settings/settings';
 
 import { isBackupReminderDue, runAutomaticBackup } from './automaticBackup';
-import { readBackupState } from './backupState';
+import { readBackupState, setIcloudEnabled } from './backupState';
 import { getBackupOverview, listBackups } from './backupTargets';
 import { importBackup } from './importBackup';
 import { saveManualBackup, writeExportFile } from './saveBackup';
@@ -13,6 +14,7 @@ import { saveManualBackup, writeExportFile } from './saveBackup';
 async function createIcloudDevice() {
   const device = await createDeviceWithMare();
   device.services.externalBackupStore.locationName = 'icloud';
+  await setIcloudEnabled(device.services, true);
   await updateSettings(device.database, { autoBackup: 'daily' });
   return device;
 }
@@ -178,5 +180,27 @@ describe('isBackupReminderDue', () => {
     await getBackupOverview(services);
 
     expect(await isBackupReminderDue(database, services)).toBe(true);
+  });
+});
+
+describe('iCloud', () => {
+  it('receives nothing under default settings', async () => {
+    const { database, services } = await createTestDevice();
+    services.externalBackupStore.locationName = 'icloud';
+    await insertMare(database);
+
+    await runAutomaticBackup(services);
+
+    expect(await services.fileStore.listFiles('backups')).toHaveLength(1);
+    expect(services.externalBackupStore.files.size).toBe(0);
+  });
+
+  it('receives nothing after it is turned off again', async () => {
+    const { services } = await createIcloudDevice();
+
+    await setIcloudEnabled(services, false);
+    await runAutomaticBackup(services);
+
+    expect(services.externalBackupStore.files.size).toBe(0);
   });
 });

@@ -21,15 +21,25 @@ export async function readBackupState(services: BackupServices): Promise<BackupS
   return (await readJsonFile(services, STATE_PATH, backupStateSchema)) ?? INITIAL_BACKUP_STATE;
 }
 
-/** A failure is only logged: it must not turn a finished backup into a failed one, or hide why a backup failed. */
-export function updateBackupState(
-  services: BackupServices,
-  getChanges: (state: BackupState) => Partial<BackupState>,
-): Promise<void> {
+type StateUpdater = (state: BackupState) => Partial<BackupState>;
+
+function writeBackupState(services: BackupServices, getChanges: StateUpdater): Promise<void> {
   return runWithStateLock(services.fileStore, async () => {
     const state = await readBackupState(services);
     await saveJsonFile(services, STATE_PATH, { ...state, ...getChanges(state) });
-  }).catch((error: unknown) => services.logger.logError('Saving the backup state', error));
+  });
+}
+
+/** A failure is only logged: it must not turn a finished backup into a failed one, or hide why a backup failed. */
+export function updateBackupState(services: BackupServices, getChanges: StateUpdater): Promise<void> {
+  return writeBackupState(services, getChanges).catch((error: unknown) =>
+    services.logger.logError('Saving the backup state', error),
+  );
+}
+
+/** Unlike `updateBackupState` it rejects on failure, because the user must know that the choice was not stored. */
+export function setIcloudEnabled(services: BackupServices, isIcloudEnabled: boolean): Promise<void> {
+  return writeBackupState(services, () => ({ isIcloudEnabled }));
 }
 
 export async function getOrCreateInstallationId(services: BackupServices): Promise<string> {

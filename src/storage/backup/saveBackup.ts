@@ -11,7 +11,7 @@ import { TEMPORARY_DIRECTORY } from '@/services/FileStore';
 import { deleteUnreferencedFiles } from '@/storage/photos/storedFiles';
 
 import { type BackupServices, runWithBackupLock } from './backupServices';
-import { getOrCreateInstallationId, updateBackupState } from './backupState';
+import { getOrCreateInstallationId, readBackupState, updateBackupState } from './backupState';
 import { accessStore, listBackups, refreshExternalBackups } from './backupTargets';
 import type { ProgressListener } from './progress';
 import { writeBackup, type WrittenBackup } from './writeBackup';
@@ -69,7 +69,10 @@ function recordFailure(services: BackupServices, target: BackupTarget, error: un
 
 /** Copies a backup from the device to the external target, if one is set up. Returns the failure, or null. */
 export async function copyToExternalTarget(services: BackupServices, backup: NamedBackup): Promise<DomainError | null> {
-  if ((await services.externalBackupStore.getLocation()).status === 'notChosen') return null;
+  const { kind, status } = await services.externalBackupStore.getLocation();
+  const isTargetChosen = kind === 'icloud' ? (await readBackupState(services)).isIcloudEnabled : status !== 'notChosen';
+  if (!isTargetChosen) return null;
+
   const path = await accessStore(services, 'device', (store) => store.download(backup.fileName));
   try {
     await accessStore(services, 'external', (store) => store.save(path));
