@@ -1,4 +1,5 @@
 import { countDaysBetween, type IsoDate } from '../dates';
+import type { MareExam } from '../season/mareExam';
 import { type Covering, getCoveringStatus } from './covering';
 import { getGestationStartDate } from './gestation';
 import type { HeatCycle } from './heatCycle';
@@ -14,12 +15,13 @@ export interface CoveringDetail extends Covering {
   foalNames: string | null;
 }
 
-/** Both lists are newest first. */
+/** All lists are newest first. */
 export interface BreedingHistory {
   mareName: string;
   mareState: MareState;
   coverings: CoveringDetail[];
   heats: HeatCycle[];
+  exams: MareExam[];
 }
 
 export interface PregnancyRecords {

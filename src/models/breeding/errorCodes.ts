@@ -8,4 +8,6 @@ export type BreedingErrorCode =
   | 'breeding:errors.afterOutcome'
   | 'breeding:errors.otherPregnancyConfirmed'
   | 'breeding:errors.outcomeAlreadyRecorded'
-  | 'breeding:errors.hasFoaling';
+  | 'breeding:errors.hasFoaling'
+  | 'season:errors.nextCheckBeforeExam'
+  | 'season:errors.heartbeatWithoutEmbryo';

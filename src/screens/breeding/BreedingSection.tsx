@@ -26,7 +26,7 @@ function BreedingOverview({ history }: { history: BreedingHistory }): ReactEleme
   const covering = getActiveCovering(history);
   const openPregnancy = (): void => navigation.navigate('Pregnancy', { mareId });
 
-  if (history.coverings.length === 0 && history.heats.length === 0) {
+  if (history.coverings.length === 0 && history.heats.length === 0 && history.exams.length === 0) {
     return (
       <ScrollContent>
         <EmptyState icon="heart-multiple-outline" title={t('breeding:emptyTitle')} message={t('breeding:emptyMessage')}>

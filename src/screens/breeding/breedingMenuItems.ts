@@ -23,6 +23,11 @@ export function useAddRecordMenuItems(mareId: string): MenuItem[] {
       label: t('breeding:heat.add'),
       onPress: () => navigation.navigate('HeatEditor', { mareId }),
     },
+    {
+      icon: 'stethoscope',
+      label: t('season:exam.add'),
+      onPress: () => navigation.navigate('MareExamEditor', { mareId }),
+    },
   ];
 }
 

@@ -245,6 +245,50 @@ CREATE TABLE `waitingEntries` (
 );
 --> statement-breakpoint
 CREATE INDEX `waitingEntries_foal` ON `waitingEntries` (`foalId`);--> statement-breakpoint
+CREATE TABLE `mareExams` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mareId` text NOT NULL,
+	`date` text NOT NULL,
+	`teasingScore` integer,
+	`leftFollicleMm` real,
+	`rightFollicleMm` real,
+	`oedemaScore` integer,
+	`hasFluid` integer NOT NULL,
+	`hasOvulated` integer NOT NULL,
+	`embryoCount` integer,
+	`hasHeartbeat` integer NOT NULL,
+	`notes` text NOT NULL,
+	`nextCheckItemId` text,
+	FOREIGN KEY (`mareId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`nextCheckItemId`) REFERENCES `planItems`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `mareExams_mare` ON `mareExams` (`mareId`,`date`);--> statement-breakpoint
+CREATE INDEX `mareExams_date` ON `mareExams` (`date`);--> statement-breakpoint
+CREATE INDEX `mareExams_nextCheck` ON `mareExams` (`nextCheckItemId`);--> statement-breakpoint
+CREATE TABLE `manualEvents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`title` text NOT NULL,
+	`horseId` text,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `manualEvents_date` ON `manualEvents` (`date`);--> statement-breakpoint
+CREATE INDEX `manualEvents_horse` ON `manualEvents` (`horseId`);--> statement-breakpoint
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`date` text NOT NULL,
+	`title` text NOT NULL,
+	`kind` text NOT NULL,
+	`path` text NOT NULL,
+	`sizeBytes` integer NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_horse_date` ON `attachments` (`horseId`,`date`);--> statement-breakpoint
 CREATE TABLE `births` (
 	`id` text PRIMARY KEY NOT NULL,
 	`foalingId` text NOT NULL,

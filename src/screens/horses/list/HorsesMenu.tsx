@@ -11,6 +11,7 @@ export function HorsesMenu(): ReactElement {
     <MenuButton
       title={t('horses:list.title')}
       items={[
+        { icon: 'chart-timeline', label: t('season:board.title'), onPress: () => navigation.navigate('SeasonBoard') },
         { icon: 'needle', label: t('care:batch.title'), onPress: () => navigation.navigate('BatchTreatment') },
         {
           icon: 'family-tree',

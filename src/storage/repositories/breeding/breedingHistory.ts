@@ -4,6 +4,7 @@ import type { BreedingHistory, CoveringDetail, PregnancyRecords } from '@/models
 import type { Database, Session } from '@/storage/database';
 import { getHorse } from '@/storage/repositories/horses/horses';
 import { selectLinkedName } from '@/storage/repositories/horses/linkedName';
+import { listMareExams } from '@/storage/repositories/season/mareExams';
 import { requireRow } from '@/storage/rows';
 import { coverings, foalings, heatCycles, horses, pregnancyNotes, pregnancyReadings } from '@/storage/schema';
 
@@ -36,6 +37,10 @@ export function getCoveringDetail(database: Database, coveringId: string): Promi
   );
 }
 
+export function listStallionCoverings(database: Database, stallionId: string): Promise<CoveringDetail[]> {
+  return database.read((session) => selectCoveringDetails(session, eq(coverings.stallionId, stallionId)));
+}
+
 export function getBreedingHistory(database: Database, mareId: string): Promise<BreedingHistory> {
   return database.read(async (session) => ({
     mareName: (await getHorse(session, mareId)).name,
@@ -46,6 +51,7 @@ export function getBreedingHistory(database: Database, mareId: string): Promise<
       .from(heatCycles)
       .where(eq(heatCycles.mareId, mareId))
       .orderBy(desc(heatCycles.startDate)),
+    exams: await listMareExams(session, mareId),
   }));
 }
 
