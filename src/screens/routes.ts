@@ -9,11 +9,15 @@ import type { SalesRoutes } from './sales/routes';
 import type { ImporterRoutes } from './importer/routes';
 import type { BackupRoutes } from './backup/routes';
 import type { SettingsRoutes } from './settings/routes';
+import type { SeasonRoutes } from './season/routes';
+import type { CalendarParams, CalendarRoutes } from './calendar/routes';
+import type { DocumentsRoutes } from './documents/routes';
 import type { FoalingRoutes } from './foaling/routes';
 import type { HorsesRoutes } from './horses/routes';
 
 export type TabRoutes = {
   Horses: undefined;
+  Calendar: CalendarParams | undefined;
   Finances: undefined;
   WaitingList: undefined;
   Settings: undefined;
@@ -25,6 +29,9 @@ export type StackRoutes = {
 } & HorsesRoutes &
   BreedingRoutes &
   FoalingRoutes &
+  DocumentsRoutes &
+  CalendarRoutes &
+  SeasonRoutes &
   SettingsRoutes &
   BackupRoutes &
   ImporterRoutes &

@@ -10,6 +10,7 @@ import { useFoaling, useFoalingCommands } from '@/hooks/foaling';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { FoalingDetail } from '@/models/foaling/foaling';
 import { hasTimers, isFoalingActive, listMilestones } from '@/models/foaling/milestones';
+import { ReminderNotice } from '@/screens/calendar/ReminderNotice';
 import type { RouteProps } from '@/screens/routes';
 import { useServices } from '@/services/Services';
 import { useCurrentMinute } from '@/services/useClock';
@@ -79,6 +80,7 @@ function FoalingView({ foaling }: { foaling: FoalingDetail }): ReactElement {
                 now={timerNow}
               />
             )}
+            {isTimed && <ReminderNotice />}
             <BirthSection foaling={foaling} birth={birth} />
           </>
         )}

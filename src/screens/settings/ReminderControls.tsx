@@ -8,6 +8,7 @@ import { useAction } from '@/components/overlays/useAction';
 import { useSettings, useUpdateSettings } from '@/hooks/settings';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { LEAD_DAYS_LIMITS } from '@/models/settings/settings';
+import { ReminderNotice } from '@/screens/calendar/ReminderNotice';
 
 const LEAD_DAY_COUNTS = Array.from({ length: LEAD_DAYS_LIMITS.max + 1 }, (_value, index) => index);
 
@@ -18,6 +19,7 @@ export function ReminderControls(): ReactElement {
   const { runAction } = useAction();
   return (
     <>
+      <ReminderNotice />
       <SwitchRow
         label={t('settings:reminders.enabled')}
         hint={t('settings:reminders.hint')}

@@ -11,6 +11,7 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { DueItem } from '@/models/care/dueItem';
 import { HEALTH_KINDS, type HealthKind, type HealthRecord } from '@/models/care/healthRecord';
 import type { Horse } from '@/models/horses/horse';
+import { ReminderNotice } from '@/screens/calendar/ReminderNotice';
 import { useStackNavigation } from '@/screens/routes';
 
 import { DueItemRow } from '../due/DueItemRow';
@@ -23,6 +24,7 @@ function DueItemSection({ dueItems }: { dueItems: readonly DueItem[] }): ReactEl
   const { t } = useLocalization();
   return (
     <Section title={t('care:due.title')}>
+      {dueItems.length > 0 && <ReminderNotice />}
       {dueItems.length === 0 ? (
         <EmptySection message={t('care:due.empty')} />
       ) : (

@@ -9,7 +9,8 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { QueryView } from '@/components/states/QueryView';
 import { useHorseList, useInterruptedHorseDraft } from '@/hooks/horses';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { createHorseSearch, matchesHorseFilters, NO_HORSE_FILTERS } from '@/models/horses/horseList';
+import { createHorseSearch, hasHorseFilters, matchesHorseFilters, NO_HORSE_FILTERS } from '@/models/horses/horseList';
+import { TodayCard } from '@/screens/calendar/TodayCard';
 import { ActiveFoalingBanners } from '@/screens/foaling/ActiveFoalingBanners';
 import { useStackNavigation } from '@/screens/routes';
 import { SPACING } from '@/theme/tokens';
@@ -61,6 +62,7 @@ export function HorsesScreen(): ReactElement {
                 horseCount={horses.length}
                 hasArchive={hasArchive}
               />
+              {searchText === '' && !hasHorseFilters(filters) && <TodayCard />}
             </View>
           );
           return (

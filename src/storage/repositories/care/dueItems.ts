@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import type { DueItem, DueItemKey } from '@/models/care/dueItem';
 import type { Treatment } from '@/models/care/healthRecord';
-import type { IsoDate } from '@/models/dates';
+import type { DateRange, IsoDate } from '@/models/dates';
 import { DomainError } from '@/models/DomainError';
 import type { Database, Session } from '@/storage/database';
 import { queryRows } from '@/storage/rows';
@@ -11,6 +11,7 @@ import { healthRecords } from '@/storage/schema';
 import { getHealthRecord, saveHealthRecord, syncDueStates } from './healthRecords';
 import { completePlanItem, getPlanItem, reopenPlanItem, savePlanItem, skipPlanItem } from './planItems';
 
+const MIN_DATE = '0000-01-01';
 const MAX_DATE = '9999-12-31';
 
 // Both partial indexes hold open rows only. INDEXED BY makes the query fail rather than scan the history.
@@ -21,23 +22,23 @@ const DUE_ITEMS_SQL = `
     SELECT 'healthRecord' AS source, id, horseId, nextDue AS dueDate, kind,
       CASE WHEN kind NOT IN ('deworming', 'farrier') THEN product END AS title, NULL AS templateKey, NULL AS coveringId
     FROM healthRecords INDEXED BY healthRecords_open
-    WHERE dueState = 'open' AND nextDue <= ?1 AND (?2 IS NULL OR horseId = ?2)
+    WHERE dueState = 'open' AND nextDue BETWEEN ?1 AND ?2 AND (?3 IS NULL OR horseId = ?3)
     UNION ALL
     SELECT 'planItem', id, horseId, dueDate, kind, title, templateKey, coveringId
     FROM planItems INDEXED BY planItems_open
-    WHERE state = 'open' AND dueDate <= ?1 AND (?2 IS NULL OR horseId = ?2)
+    WHERE state = 'open' AND dueDate BETWEEN ?1 AND ?2 AND (?3 IS NULL OR horseId = ?3)
   ) AS due
   CROSS JOIN horses ON horses.id = due.horseId
   WHERE horses.archiveDate IS NULL AND NOT horses.isPedigreeOnly
   ORDER BY dueDate, horses.name, kind`;
 
-/** Lists the open next-due dates and plan items of the stable's current horses, earliest first. `endDate` is inclusive. */
+/** Lists the open next-due dates and plan items of the stable's current horses, earliest first. */
 export function listDueItems(
   database: Database,
-  { horseId, endDate = MAX_DATE }: { horseId?: string; endDate?: IsoDate } = {},
+  { horseId, startDate = MIN_DATE, endDate = MAX_DATE }: { horseId?: string } & Partial<DateRange> = {},
 ): Promise<DueItem[]> {
   return database.read(async (session) => {
-    const rows = await queryRows<[json: string]>(session, DUE_ITEMS_SQL, [endDate, horseId ?? null]);
+    const rows = await queryRows<[json: string]>(session, DUE_ITEMS_SQL, [startDate, endDate, horseId ?? null]);
     return rows.map(([json]) => JSON.parse(json) as DueItem);
   });
 }
