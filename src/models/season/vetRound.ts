@@ -8,7 +8,7 @@ function isExamDue({ mare, nextPlanItem }: SeasonEntry, date: IsoDate): boolean 
 
 /**
  * Returns the mare to examine after `currentMareId` on `date`: first those with a check or scan due, then those not
- * in foal. The search continues from the current mare, so one that was passed over comes up again only at the end.
+ * in foal. Each search starts after the current mare and wraps around.
  */
 export function findNextMare(entries: readonly SeasonEntry[], date: IsoDate, currentMareId?: string): Broodmare | null {
   const startIndex = entries.findIndex(({ mare }) => mare.id === currentMareId) + 1;

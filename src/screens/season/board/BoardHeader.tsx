@@ -100,5 +100,5 @@ export function BoardHeader({ summary, selectedGroup, onSelectGroup }: BoardHead
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minWidth: '22%', alignItems: 'center', borderRadius: RADIUS.list, padding: SPACING.sm },
-  compactTile: { minWidth: '45%' },
+  compactTile: { minWidth: '48%' },
 });

@@ -91,7 +91,7 @@ export function BoardList({ summary }: { summary: SeasonSummary }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   // A sticky heading is drawn outside the content container, so each item carries the side padding itself.
   inset: { paddingHorizontal: SPACING.lg },
   heading: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
