@@ -4,6 +4,7 @@ import type { Session } from '@/storage/database';
 import { openDatabase } from '@/storage/openDatabase';
 import { PHOTO_DIRECTORY } from '@/storage/photos/saveHorseWithPhoto';
 import { deleteUnreferencedFiles } from '@/storage/photos/storedFiles';
+import { ATTACHMENT_DIRECTORY } from '@/storage/repositories/documents/attachments';
 import { getOrCreateSettings, updateSettings } from '@/storage/repositories/settings/settings';
 import * as schema from '@/storage/schema';
 
@@ -17,7 +18,9 @@ async function resetData(session: Session, services: Services, options: LaunchOp
     language = getDeviceLanguage(services.appInfo.getDeviceLocale()),
   } = options;
   for (const table of Object.values(schema)) await session.orm.delete(table);
-  await deleteUnreferencedFiles(services, await services.fileStore.listFiles(PHOTO_DIRECTORY));
+  for (const directory of [PHOTO_DIRECTORY, ATTACHMENT_DIRECTORY]) {
+    await deleteUnreferencedFiles(services, await services.fileStore.listFiles(directory));
+  }
 
   await getOrCreateSettings(session, { language, defaultCurrency: 'EUR' });
   await updateSettings(session, { textSize, isOnboarded: scenario !== 'empty' });

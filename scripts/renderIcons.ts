@@ -10,7 +10,7 @@ import {
   HEAD_AND_NECK_PATH,
   HORSE_HEAD_VIEW_BOX_SIZE,
   MANE_PATH,
-} from '../src/components/artwork/horseHeadPaths';
+} from '../src/theme/horseHeadPaths';
 
 import { findChromium } from './findChromium';
 

@@ -1,28 +1,21 @@
 import { useAction } from '@/components/overlays/useAction';
-import type { ExportedFile } from '@/documents/exportedFile';
+import type { FileExport } from '@/documents/exportedFile';
+import { shareExport } from '@/documents/shareExport';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { TEMPORARY_DIRECTORY } from '@/services/FileStore';
 import { useServices } from '@/services/Services';
 
 interface FileExporter {
   /** Creates the file, writes it to the temporary directory and opens the share sheet. A failure shows a message. */
-  exportFile: (createFile: () => Promise<ExportedFile>) => void;
+  exportFile: (createFile: () => Promise<FileExport>) => void;
   isExporting: boolean;
 }
 
 export function useFileExport(): FileExporter {
   const { t } = useLocalization();
-  const { fileStore, shareSheet } = useServices();
-  const { runAction, isRunning } = useAction(t('finances:export.failedTitle'));
-
-  async function shareFile({ fileName, mimeType, bytes }: ExportedFile): Promise<void> {
-    const path = `${TEMPORARY_DIRECTORY}/${fileName}`;
-    await fileStore.writeBytes(path, bytes);
-    await shareSheet.shareFile(path, mimeType);
-  }
-
+  const services = useServices();
+  const { runAction, isRunning } = useAction(t('documents:export.failedTitle'));
   return {
-    exportFile: (createFile) => runAction(async () => shareFile(await createFile())),
+    exportFile: (createFile) => runAction(async () => shareExport(services, await createFile())),
     isExporting: isRunning,
   };
 }

@@ -8,7 +8,7 @@ import {
   HEAD_AND_NECK_PATH,
   HORSE_HEAD_VIEW_BOX_SIZE,
   MANE_PATH,
-} from '@/components/artwork/horseHeadPaths';
+} from '@/theme/horseHeadPaths';
 
 interface HorseHeadProps {
   size: number;

@@ -27,7 +27,7 @@ export const contractSnapshotSchema = z.object({
 });
 export type ContractSnapshot = z.infer<typeof contractSnapshotSchema>;
 
-type HorseIdentity = Pick<
+export type HorseIdentity = Pick<
   Horse,
   | 'name'
   | 'sex'

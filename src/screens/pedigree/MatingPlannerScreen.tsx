@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { listAvailableStallions } from '@/models/horses/horseList';
 import { listAvailableMares } from '@/models/pedigree/matingPlan';
+import { PedigreeExportButton } from '@/screens/documents/PedigreeExportButton';
 import { HorseCaption } from '@/screens/horses/HorseCaption';
 import { HorsePickerSheet } from '@/screens/horses/HorsePickerSheet';
 import { type RouteProps, useStackNavigation } from '@/screens/routes';
@@ -38,7 +39,12 @@ export function MatingPlannerScreen({ route }: RouteProps<'MatingPlanner'>): Rea
   }
 
   return (
-    <StackScreen title={t('pedigree:planner.title')}>
+    <StackScreen
+      title={t('pedigree:planner.title')}
+      actions={
+        mareId !== undefined && stallionId !== undefined && <PedigreeExportButton sireId={stallionId} damId={mareId} />
+      }
+    >
       {renderContent()}
       {pickerSex && (
         <HorsePickerSheet

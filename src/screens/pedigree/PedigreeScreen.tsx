@@ -5,6 +5,7 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { QueryView } from '@/components/states/QueryView';
 import { useHorsePedigree } from '@/hooks/pedigree';
 import { useLocalization } from '@/i18n/LocalizationProvider';
+import { PedigreeExportButton } from '@/screens/documents/PedigreeExportButton';
 import type { RouteProps } from '@/screens/routes';
 
 import { HorsePortrait } from './HorsePortrait';
@@ -14,10 +15,14 @@ import { PedigreeChart } from './PedigreeChart';
 import { SharedAncestorList } from './SharedAncestorList';
 
 export function PedigreeScreen({ route }: RouteProps<'Pedigree'>): ReactElement {
+  const { horseId } = route.params;
   const { t } = useLocalization();
-  const pedigreeQuery = useHorsePedigree(route.params.horseId);
+  const pedigreeQuery = useHorsePedigree(horseId);
   return (
-    <StackScreen title={t('horses:groups.pedigree')}>
+    <StackScreen
+      title={t('horses:groups.pedigree')}
+      actions={pedigreeQuery.isSuccess && <PedigreeExportButton horseId={horseId} />}
+    >
       <QueryView query={pedigreeQuery}>
         {({ horse, pedigree, suggestions }) => (
           <ScrollContent>

@@ -7,6 +7,7 @@ import { QueryScreen } from '@/components/states/QueryView';
 import { useContractDetail } from '@/hooks/sales';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { type ContractDetail, isActiveContract } from '@/models/sales/sale';
+import { ContractExportBar } from '@/screens/documents/ContractExportBar';
 import { type RouteProps, useStackNavigation } from '@/screens/routes';
 
 import { useContactItems } from '../useContactItems';
@@ -56,6 +57,7 @@ export function ContractDetailScreen({ route }: RouteProps<'ContractDetail'>): R
             <PaymentsSection contract={contract} />
             <ContractFactSections contract={contract} />
           </ScrollContent>
+          <ContractExportBar contractId={contract.id} />
         </StackScreen>
       )}
     </QueryScreen>

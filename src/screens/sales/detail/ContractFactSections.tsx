@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
 import { type Fact, FactList } from '@/components/lists/FactList';
 import { useShowMenu } from '@/components/overlays/MenuProvider';
-import { formatBirthDate, formatBreed, formatColour, formatSex } from '@/i18n/horseLabels';
+import { listIdentityFields } from '@/documents/content/horseFields';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import type { Localization } from '@/i18n/localization';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -41,21 +41,6 @@ function listSellerFacts({ t }: Localization, contract: Contract): Fact[] {
   ];
 }
 
-function listIdentityFacts(localization: Localization, contract: Contract): Fact[] {
-  const { t } = localization;
-  const horse = getSnapshotHorse(contract);
-  return [
-    { label: t('horses:fields.sex'), value: formatSex(localization, horse) },
-    { label: t('horses:fields.breed'), value: formatBreed(localization, horse) },
-    { label: t('horses:fields.colour'), value: formatColour(localization, horse) },
-    { label: t('horses:fields.birthDate'), value: formatBirthDate(localization, horse) },
-    { label: t('horses:fields.sire'), value: horse.sireName },
-    { label: t('horses:fields.dam'), value: horse.damName },
-    { label: t('horses:fields.microchip'), value: horse.microchip },
-    { label: t('horses:fields.registrationNo'), value: horse.registrationNo },
-  ];
-}
-
 function listAgreementFacts({ t, formatDate }: Localization, contract: Contract): Fact[] {
   const dateFacts = (['signedDate', 'handoverDate', 'cancelledDate'] as const).map((column) => ({
     label: t(`sales:fields.${column}`),
@@ -86,7 +71,7 @@ export function ContractFactSections({ contract }: { contract: Contract }): Reac
         <FactList facts={[buyerFact, ...listSellerFacts(localization, contract)]} />
       </Section>
       <Section title={t('finances:fields.horse')}>
-        <FactList facts={[nameFact, ...listIdentityFacts(localization, contract)]} />
+        <FactList facts={[nameFact, ...listIdentityFields(localization, getSnapshotHorse(contract))]} />
       </Section>
       <Section title={t('sales:groups.agreement')}>
         <FactList facts={listAgreementFacts(localization, contract)} />

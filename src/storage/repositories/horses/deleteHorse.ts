@@ -2,6 +2,7 @@ import { isOneOf } from '@/models/collections';
 import { OWN_RECORD_TABLES, type RecordCount } from '@/models/horses/horseDetail';
 import type { Database } from '@/storage/database';
 import { deleteUnreferencedFiles, type FileServices } from '@/storage/photos/storedFiles';
+import { listAttachments } from '@/storage/repositories/documents/attachments';
 import { deleteOrphanedFoalings } from '@/storage/repositories/foaling/orphanedFoalings';
 import { deleteRow } from '@/storage/rows';
 import { horses } from '@/storage/schema';
@@ -23,6 +24,7 @@ export function countOwnRecords(database: Database, horseId: string): Promise<Re
 export async function deleteHorse(database: Database, services: FileServices, horseId: string): Promise<void> {
   const filePaths = await database.write(async (session) => {
     const horse = await getHorse(session, horseId);
+    const attachments = await listAttachments(session, horseId);
     for (const { tableName, columnName, nameColumnName } of await countHorseReferences(session, horseId)) {
       if (nameColumnName === null) continue;
       // coalesce keeps a name that was stored on purpose, such as the one printed on a contract.
@@ -33,7 +35,7 @@ export async function deleteHorse(database: Database, services: FileServices, ho
     }
     await deleteRow(session, horses, horseId);
     await deleteOrphanedFoalings(session);
-    return [horse.photoPath, horse.thumbnailPath];
+    return [horse.photoPath, horse.thumbnailPath, ...attachments.map(({ path }) => path)];
   });
   await deleteUnreferencedFiles(services, filePaths);
 }

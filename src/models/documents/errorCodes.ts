@@ -1,0 +1,2 @@
+export type DocumentsErrorCode =
+  'documents:errors.fileTooLarge' | 'documents:errors.unsupportedFile' | 'documents:errors.fileMissing';

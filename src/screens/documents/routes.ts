@@ -1,0 +1,3 @@
+export type DocumentsRoutes = {
+  AttachmentEditor: { attachmentId: string };
+};
