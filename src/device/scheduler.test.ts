@@ -1,5 +1,11 @@
-import { notificationState, resetNotifications, tapNotification } from '@test/mocks/expoNotifications';
+import {
+  expoNotificationsMock,
+  notificationState,
+  resetNotifications,
+  tapNotification,
+} from '@test/mocks/expoNotifications';
 import type { Notification } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { Reminder, ScheduleRequest } from '@/services/Scheduler';
 
@@ -8,6 +14,11 @@ import { deviceScheduler } from './scheduler';
 jest.mock('expo-notifications', () => jest.requireActual('@test/mocks/expoNotifications').expoNotificationsMock);
 
 const DAY_TARGET = { type: 'day', date: '2026-01-25' } as const;
+const REQUEST_DEFAULTS = {
+  retainedIds: [],
+  channelNames: { calendar: 'Kalender', foaling: 'Geburt' },
+  canRequestPermission: true,
+};
 
 function createReminder(id: string, overrides: Partial<Reminder> = {}): Reminder {
   return {
@@ -22,14 +33,7 @@ function createReminder(id: string, overrides: Partial<Reminder> = {}): Reminder
 }
 
 function scheduleReminders(reminders: Reminder[], overrides: Partial<ScheduleRequest> = {}) {
-  const channelNames = { calendar: 'Kalender', foaling: 'Geburt' };
-  return deviceScheduler.schedule({
-    reminders,
-    retainedIds: [],
-    channelNames,
-    canRequestPermission: true,
-    ...overrides,
-  });
+  return deviceScheduler.schedule({ ...REQUEST_DEFAULTS, reminders, ...overrides });
 }
 
 function listPendingIds() {
@@ -91,6 +95,18 @@ describe('schedule', () => {
     await scheduleReminders([createReminder('a')]);
 
     expect(notificationState.pendingCounts).toEqual([1]);
+  });
+
+  it('reschedules after a relaunch on Android only, where a force stop cancels the alarms', async () => {
+    await scheduleReminders([createReminder('a')]);
+    jest.advanceTimersByTime(1000);
+    jest.resetModules();
+    jest.doMock('expo-notifications', () => expoNotificationsMock);
+    const relaunchedScheduler = jest.requireActual<typeof import('./scheduler')>('./scheduler').deviceScheduler;
+
+    await relaunchedScheduler.schedule({ ...REQUEST_DEFAULTS, reminders: [createReminder('a')] });
+
+    expect(notificationState.pendingCounts).toEqual(Platform.OS === 'android' ? [1, 1] : [1]);
   });
 
   it('replaces a changed reminder', async () => {

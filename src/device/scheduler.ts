@@ -13,9 +13,16 @@ import {
   setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { tapTargetSchema } from '@/models/calendar/tapTarget';
 import type { Reminder, Scheduler, ScheduleRequest } from '@/services/Scheduler';
+
+/**
+ * Force-stopping an Android app cancels its alarms, but expo-notifications keeps listing them. So on Android a
+ * notification scheduled by an earlier launch counts as changed.
+ */
+const LAUNCH_TIME = Platform.OS === 'android' ? Date.now() : null;
 
 async function acquirePermission({ channelNames, canRequestPermission }: ScheduleRequest): Promise<boolean> {
   // Android shows its prompt only once a channel exists. On iOS these two calls do nothing.
@@ -28,7 +35,7 @@ async function acquirePermission({ channelNames, canRequestPermission }: Schedul
 
 /** iOS reports a date trigger as an interval, so each notification carries the values that it was scheduled with. */
 function serializeReminder(reminder: Reminder): string {
-  return JSON.stringify(reminder);
+  return JSON.stringify({ ...reminder, launchTime: LAUNCH_TIME });
 }
 
 /** Replaces a pending notification with the same id. */

@@ -37,8 +37,9 @@ export function MonthCard(props: MonthGridProps): ReactElement {
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .runOnJS(true)
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_MIN_DISTANCE) selectMonth(shiftMonth(month, translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= SWIPE_MIN_DISTANCE)
+        selectMonth(shiftMonth(month, translationX < 0 ? 1 : -1));
     });
 
   return (
