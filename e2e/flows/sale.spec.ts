@@ -58,6 +58,9 @@ test('dragging an entry by its handle reorders the waiting list', async ({ app, 
   await app.launchScenario('demo');
   await app.pressControl('tab', 'Waiting list');
   const handles = page.getByTestId('drag-handle');
+  await handles.nth(2).waitFor();
+  // The grid ignores a press until it has measured its cards.
+  await page.waitForTimeout(1000);
   await handles.nth(2).hover();
   const { x = 0, y = 0 } = (await handles.first().boundingBox()) ?? {};
 

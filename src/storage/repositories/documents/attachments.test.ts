@@ -1,3 +1,4 @@
+import { createBackupText, restoreBackupText } from '@test/factories/backup';
 import { insertAttachment, PDF_BYTES } from '@test/factories/documents';
 import { insertMare } from '@test/factories/horses';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
@@ -97,4 +98,13 @@ it('deletes the files with their horse', async () => {
   await deleteHorse(device.database, device.services, horseId);
 
   expect(await readStorage()).toEqual(EMPTY_STORAGE);
+});
+
+it('restores the file from a backup on another device', async () => {
+  const { path } = await insertAttachment(device, horseId);
+  const targetDevice = await createTestDevice();
+
+  await restoreBackupText(targetDevice, await createBackupText(device));
+
+  expect(await targetDevice.services.fileStore.getMd5(path)).toBe(await device.services.fileStore.getMd5(path));
 });
