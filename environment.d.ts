@@ -5,3 +5,5 @@ declare namespace NodeJS {
     PREVIEW_URL?: string;
   }
 }
+
+declare module '*.css';

@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { createDeviceFilePicker } from '@/device/filePicker';
 import { createDevicePhotoPicker } from '@/device/photoPicker';
 import type { Services } from '@/services/Services';
@@ -8,6 +10,8 @@ import { createFakeWakeLock } from '../fakes/systemFakes';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDialogService } from './browserDialogService';
 import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserPdfPrinter } from './browserPdfPrinter';
+import { createBrowserScheduler } from './browserScheduler';
 import { createBrowserShareSheet } from './browserShareSheet';
 import { createBrowserSqlDriver } from './browserSqlDriver';
 
@@ -28,7 +32,9 @@ export async function createBrowserServices(deviceServices: Services): Promise<S
     filePicker: createDeviceFilePicker(fileStore, deviceServices.idGenerator),
     fileStore,
     mailComposer: { openDraft: async () => 'unavailable' },
+    pdfPrinter: createBrowserPdfPrinter(fileStore),
     photoPicker: createDevicePhotoPicker(fileStore, deviceServices.idGenerator),
+    scheduler: createBrowserScheduler(),
     shareSheet: createBrowserShareSheet(fileStore),
     sqlDriver: createBrowserSqlDriver(),
     wakeLock: createFakeWakeLock(),

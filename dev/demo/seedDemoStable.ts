@@ -13,6 +13,9 @@ import { seedPedigree } from './seedPedigree';
 import { seedCare } from './seedCare';
 import { seedFinances } from './seedFinances';
 import { seedSales } from './seedSales';
+import { seedSeason } from './seedSeason';
+import { seedCalendar } from './seedCalendar';
+import { seedDocuments } from './seedDocuments';
 import { seedHorses } from './seedHorses';
 
 /** Writes the demo stable through the repositories, with every date relative to today. */
@@ -41,4 +44,7 @@ export async function seedDemoStable(session: Session, services: Services): Prom
   await seedCare(context);
   await seedFinances(context);
   await seedSales(context);
+  await seedSeason(context);
+  await seedCalendar(context);
+  await seedDocuments(context);
 }

@@ -2,7 +2,9 @@ import type { Services } from '@/services/Services';
 
 import { createFakeDialogService } from './fakeDialogService';
 import { createFakeExternalBackupStore } from './fakeExternalBackupStore';
+import { createFakePdfPrinter } from './fakePdfPrinter';
 import { createFakePhotoPicker } from './fakePhotoPicker';
+import { createFakeScheduler } from './fakeScheduler';
 import { createFaultInjector } from './faultInjector';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemorySqlDriver } from './memorySqlDriver';
@@ -44,7 +46,9 @@ export function createFakeServices(now = '2026-01-23T10:00') {
     linkOpener: createFakeLinkOpener(),
     logger: createFakeLogger(),
     mailComposer: createFakeMailComposer(),
+    pdfPrinter: createFakePdfPrinter(fileStore),
     photoPicker: createFakePhotoPicker(fileStore),
+    scheduler: createFakeScheduler(),
     shareSheet: createFakeShareSheet(fileStore),
     sqlDriver: createMemorySqlDriver(faults),
     wakeLock: createFakeWakeLock(),

@@ -15,7 +15,9 @@ import { deviceHaptics } from './haptics';
 import { createIcloudBackupStore } from './icloudBackupStore';
 import { deviceLogger } from './logger';
 import { deviceMailComposer } from './mailComposer';
+import { createDevicePdfPrinter } from './pdfPrinter';
 import { createDevicePhotoPicker } from './photoPicker';
+import { deviceScheduler } from './scheduler';
 import { createDeviceShareSheet } from './shareSheet';
 import { createDeviceSqlDriver } from './sqlDriver';
 import { deviceWakeLock } from './wakeLock';
@@ -40,7 +42,9 @@ export function createDeviceServices(getVersion: () => string): Services {
     linkOpener: { openUrl: (url) => Linking.openURL(url), openSystemSettings: () => Linking.openSettings() },
     logger: deviceLogger,
     mailComposer: deviceMailComposer,
+    pdfPrinter: createDevicePdfPrinter(deviceFileStore),
     photoPicker: createDevicePhotoPicker(deviceFileStore, idGenerator),
+    scheduler: deviceScheduler,
     shareSheet: createDeviceShareSheet(deviceFileStore),
     sqlDriver: createDeviceSqlDriver(deviceFileStore),
     wakeLock: deviceWakeLock,

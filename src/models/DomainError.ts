@@ -4,6 +4,7 @@ import type { FinancesErrorCode } from './finances/errorCodes';
 import type { SalesErrorCode } from './sales/errorCodes';
 import type { ImporterErrorCode } from './importer/errorCodes';
 import type { BackupErrorCode } from './backup/errorCodes';
+import type { DocumentsErrorCode } from './documents/errorCodes';
 import type { FoalingErrorCode } from './foaling/errorCodes';
 import type { HorsesErrorCode } from './horses/errorCodes';
 
@@ -19,6 +20,7 @@ export type ErrorCode =
   | SalesErrorCode
   | ImporterErrorCode
   | BackupErrorCode
+  | DocumentsErrorCode
   | FoalingErrorCode
   | HorsesErrorCode;
 

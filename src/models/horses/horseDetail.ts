@@ -15,6 +15,9 @@ export const OWN_RECORD_TABLES = [
   'showResults',
   'handlingNotes',
   'geneticTests',
+  'mareExams',
+  'manualEvents',
+  'attachments',
 ] as const;
 
 /** One line of the list that the delete confirmation shows. */

@@ -1,9 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { Chip } from '@/components/controls/Chip';
-import { createOptions } from '@/components/controls/option';
-import { OptionSheet } from '@/components/overlays/OptionSheet';
+import { YearChip } from '@/components/controls/YearChip';
 import { useFileExport } from '@/hooks/fileExport';
 import { useFinanceCommands } from '@/hooks/finances';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -22,12 +20,11 @@ export function YearActions({ year, yearCounts, onYearChange }: YearActionsProps
   const { t, today } = localization;
   const { createFinanceExport } = useFinanceCommands();
   const { exportFile, isExporting } = useFileExport();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const recordedYears = yearCounts.map((count) => count.year);
   const years = [...new Set([year, getYear(today), ...recordedYears])].sort((first, second) => second - first);
   return (
     <>
-      <Chip hasMenu label={String(year)} onPress={() => setIsPickerOpen(true)} />
+      <YearChip label={t('finances:list.year')} years={years} value={year} onChange={onYearChange} />
       <Button
         variant="outline"
         size="small"
@@ -38,15 +35,6 @@ export function YearActions({ year, yearCounts, onYearChange }: YearActionsProps
         isDisabled={!recordedYears.includes(year)}
         onPress={() => exportFile(() => createFinanceExport(localization, year))}
       />
-      {isPickerOpen && (
-        <OptionSheet
-          label={t('finances:list.year')}
-          options={createOptions(years, String)}
-          value={year}
-          onChange={onYearChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,7 +1,16 @@
 import type { HorseDraft } from '@/models/horses/horseForm';
 
 export type HorseSection =
-  'profile' | 'foal' | 'breeding' | 'health' | 'measurements' | 'training' | 'shows' | 'offspring';
+  | 'profile'
+  | 'foal'
+  | 'breeding'
+  | 'coverings'
+  | 'health'
+  | 'measurements'
+  | 'training'
+  | 'shows'
+  | 'offspring'
+  | 'documents';
 
 export type HorsesRoutes = {
   HorseDetail: { horseId: string; section?: HorseSection };

@@ -7,6 +7,8 @@ import { HealthSection } from '@/screens/care/health/HealthSection';
 import { MeasurementsSection } from '@/screens/care/measurements/MeasurementsSection';
 import { ShowsSection } from '@/screens/care/shows/ShowsSection';
 import { TrainingSection } from '@/screens/care/training/TrainingSection';
+import { DocumentsSection } from '@/screens/documents/DocumentsSection';
+import { StallionCoveringsSection } from '@/screens/season/StallionCoveringsSection';
 
 import type { HorseSection } from '../routes';
 import { OffspringSection } from './OffspringSection';
@@ -23,11 +25,17 @@ const SECTIONS: readonly SectionDefinition[] = [
   // The status outlives the foal flag, so a grown foal keeps this section.
   { name: 'foal', Content: FoalSection, appliesTo: (horse) => horse.foalStatus !== null },
   { name: 'breeding', Content: BreedingSection, appliesTo: (horse) => horse.sex === 'mare' },
+  {
+    name: 'coverings',
+    Content: StallionCoveringsSection,
+    appliesTo: (horse) => horse.sex === 'stallion' && !horse.isFoal,
+  },
   { name: 'health', Content: HealthSection },
   { name: 'measurements', Content: MeasurementsSection },
   { name: 'training', Content: TrainingSection },
   { name: 'shows', Content: ShowsSection },
   { name: 'offspring', Content: OffspringSection },
+  { name: 'documents', Content: DocumentsSection },
 ];
 
 export function listSections(horse: HorseDetail): SectionDefinition[] {
