@@ -1,18 +1,18 @@
-import backup from '../en/backup.json';
-import breeding from '../en/breeding.json';
-import calendar from '../en/calendar.json';
-import care from '../en/care.json';
-import common from '../en/common.json';
-import documents from '../en/documents.json';
-import finances from '../en/finances.json';
-import foaling from '../en/foaling.json';
-import horses from '../en/horses.json';
-import importer from '../en/importer.json';
-import pedigree from '../en/pedigree.json';
-import sales from '../en/sales.json';
-import season from '../en/season.json';
-import settings from '../en/settings.json';
+import backup from './backup.json';
+import breeding from './breeding.json';
 import breeds from './breeds.json';
+import calendar from './calendar.json';
+import care from './care.json';
+import common from './common.json';
+import documents from './documents.json';
+import finances from './finances.json';
+import foaling from './foaling.json';
+import horses from './horses.json';
+import importer from './importer.json';
+import pedigree from './pedigree.json';
+import sales from './sales.json';
+import season from './season.json';
+import settings from './settings.json';
 
 export const resources = {
   backup,
