@@ -1,4 +1,6 @@
-import { addMonths, lightFormat } from 'date-fns';
+// Metro does not remove unused exports, so importing from 'date-fns' would evaluate all of its modules at startup.
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
 
 /** A calendar date in the user's time zone, as `YYYY-MM-DD`. */
 export type IsoDate = string;
@@ -31,6 +33,10 @@ export function addCalendarMonths(date: IsoDate, monthCount: number): IsoDate {
   return getLocalDate(addMonths(getLocalNoon(date), monthCount));
 }
 
+export function isLastDayOfMonth(date: IsoDate): boolean {
+  return addCalendarDays(date, 1).endsWith('-01');
+}
+
 export function addMinutes(instant: Instant, minuteCount: number): Instant {
   return new Date(Date.parse(instant) + minuteCount * MILLISECONDS_PER_MINUTE).toISOString();
 }
@@ -49,7 +55,7 @@ export function getLocalNoon(date: IsoDate): Date {
 }
 
 export function getLocalDate(time: Date | Instant): IsoDate {
-  return lightFormat(new Date(time), 'yyyy-MM-dd');
+  return formatISO(time, { representation: 'date' });
 }
 
 export function getYear(date: IsoDate): number {

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { DomainError } from '@/models/DomainError';
@@ -7,6 +7,30 @@ import type { SqlValue } from '@/services/SqlDriver';
 import type { Database, Session } from './database';
 
 type TableWithId = SQLiteTable & { id: SQLiteColumn };
+
+/** Returns SQL for the column's value as an argument of json_array() or json_object(). */
+export function buildJsonExpression({ name, columnType }: SQLiteColumn): string {
+  if (columnType === 'SQLiteBoolean') return `json(CASE "${name}" WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
+  // json_array() rounds a real to 15 digits. quote() keeps every digit that the value needs.
+  if (columnType === 'SQLiteReal') return `json(nullif(quote("${name}"), 'NULL'))`;
+  return `"${name}"`;
+}
+
+/** Selects whole rows of `table`. `clauses` is the SQL that follows FROM, such as WHERE and ORDER BY. */
+export function selectTableRows<Table extends SQLiteTable>(
+  session: Session,
+  table: Table,
+  clauses: string,
+  parameters: readonly SqlValue[],
+): Promise<Table['$inferSelect'][]> {
+  const columns: SQLiteColumn[] = Object.values(getTableColumns(table));
+  const jsonArguments = columns.map((column) => `'${column.name}', ${buildJsonExpression(column)}`).join(', ');
+  return queryJsonRows(
+    session,
+    `SELECT json_object(${jsonArguments}) FROM "${getTableName(table)}" ${clauses}`,
+    parameters,
+  );
+}
 
 /** Returns the row of `table` with `id`, or throws `recordNotFound`, which screens show as their not-found state. */
 export function getRow<Table extends TableWithId>(
@@ -56,4 +80,21 @@ export async function queryRows<Row extends SqlValue[]>(
   parameters: readonly SqlValue[] = [],
 ): Promise<Row[]> {
   return (await connection.query(sql, parameters)) as Row[];
+}
+
+/**
+ * Runs `sql`, which selects one JSON value per row, and returns the parsed values in its order. Use it for long lists:
+ * one text crosses the driver and parses much faster than its values would one by one.
+ */
+export async function queryJsonRows<Row>(
+  session: Session,
+  sql: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Row[]> {
+  const [row] = await queryRows<[json: string | null]>(
+    session,
+    `WITH jsonRows (json) AS (${sql}) SELECT group_concat(json) FROM jsonRows`,
+    parameters,
+  );
+  return JSON.parse(`[${row?.[0] ?? ''}]`) as Row[];
 }

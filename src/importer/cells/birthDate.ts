@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 import { addCalendarDays, getYear, type IsoDate } from '@/models/dates';
 import type { DateOrder } from '@/models/importer/importPreview';

@@ -20,6 +20,11 @@ export interface MareState {
   lastPregnancyLossDate: IsoDate | null;
 }
 
+export interface BreedingMare {
+  name: string;
+  state: MareState;
+}
+
 export interface ExpectedHeat {
   date: IsoDate;
   isFoalHeat: boolean;

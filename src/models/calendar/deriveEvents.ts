@@ -1,5 +1,5 @@
 import { calculateFoalingDates, FOALING_WINDOW_END_DAY, FOALING_WINDOW_START_DAY } from '../breeding/gestation';
-import { calculateExpectedHeat, type MareState } from '../breeding/mareState';
+import { type BreedingMare, calculateExpectedHeat } from '../breeding/mareState';
 import type { DueItem } from '../care/dueItem';
 import {
   addCalendarDays,
@@ -23,7 +23,7 @@ import {
 /** The records from which events derive. Records outside the requested range are ignored. */
 export interface EventSources {
   /** The mares that get predictions. */
-  mares: readonly { name: string; state: MareState }[];
+  mares: readonly BreedingMare[];
   /** The horses that get birthdays. */
   birthDates: readonly (HorseLink & { birthDate: string })[];
   foalings: readonly (OptionalHorseLink & { id: string; firstBornAt: Instant })[];

@@ -1,4 +1,4 @@
-import { addCalendarMonths, countDaysBetween, getYear, type IsoDate } from '../dates';
+import { countDaysBetween, getYear, isLastDayOfMonth, type IsoDate } from '../dates';
 
 export interface Age {
   unit: 'day' | 'month' | 'year';
@@ -15,7 +15,7 @@ export function calculateAge(birthDate: string, today: IsoDate): Age {
   if (isYearOnly(birthDate)) return { unit: 'year', count: yearCount };
 
   const startedMonthCount = yearCount * 12 + Number(today.slice(5, 7)) - Number(birthDate.slice(5, 7));
-  const isMonthComplete = addCalendarMonths(birthDate, startedMonthCount) <= today;
+  const isMonthComplete = today.slice(8) >= birthDate.slice(8) || isLastDayOfMonth(today);
   const monthCount = isMonthComplete ? startedMonthCount : startedMonthCount - 1;
   if (monthCount < 1) return { unit: 'day', count: Math.max(0, countDaysBetween(birthDate, today)) };
   if (monthCount < 24) return { unit: 'month', count: monthCount };

@@ -1,7 +1,6 @@
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-
 import type { SqlConnection } from '@/services/SqlDriver';
 
+import { buildJsonExpression } from '../rows';
 import type { TableDescriptor } from './tables';
 
 // Rows cross the driver as JSON text that SQLite builds and parses, because per-value work is slow without a JIT.
@@ -12,13 +11,6 @@ interface RowBatch {
   /** One JSON array per row, in the order of `columnNames`, separated by commas. */
   rowsJson: string;
   rowCount: number;
-}
-
-function buildJsonExpression({ name, columnType }: SQLiteColumn): string {
-  if (columnType === 'SQLiteBoolean') return `json(CASE "${name}" WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
-  // json_array() rounds a real to 15 digits. quote() keeps every digit that the value needs.
-  if (columnType === 'SQLiteReal') return `json(nullif(quote("${name}"), 'NULL'))`;
-  return `"${name}"`;
 }
 
 /** Yields all rows of `table` in insertion order. */

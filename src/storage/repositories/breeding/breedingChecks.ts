@@ -15,7 +15,7 @@ export function assertSex(field: string, horse: Horse, expectedSex: 'mare' | 'st
   }
 }
 
-export function assertBornBy(field: string, date: IsoDate, horse: Horse): void {
+export function assertBornBy(field: string, date: IsoDate, horse: Pick<Horse, 'id' | 'name' | 'birthDate'>): void {
   if (horse.birthDate !== null && date < horse.birthDate) {
     const message = `Expected ${field} on or after birthDate ${horse.birthDate} of horse ${horse.id}, received ${date}`;
     throw new DomainError('breeding:errors.beforeBirth', message, { field, values: { name: horse.name } });

@@ -1,11 +1,12 @@
 import { getGestationStartDate } from '@/models/breeding/gestation';
-import type { MareState } from '@/models/breeding/mareState';
+import type { BreedingMare, MareState } from '@/models/breeding/mareState';
 import type { SqlValue } from '@/services/SqlDriver';
 import type { Database, Session } from '@/storage/database';
-import { queryRows, requireRow } from '@/storage/rows';
+import { queryJsonRows, requireRow } from '@/storage/rows';
 
 type MareStateRow = [
   mareId: string,
+  name: string,
   lastFoalingDate: string | null,
   lastHeatDate: string | null,
   lastPregnancyLossDate: string | null,
@@ -15,19 +16,29 @@ type MareStateRow = [
   pregnancyState: string | null,
 ];
 
-async function selectMareStates(session: Session, condition: string, parameters?: SqlValue[]): Promise<MareState[]> {
-  const rows = await queryRows<MareStateRow>(
+function createBreedingMare(row: MareStateRow): BreedingMare {
+  const [mareId, name, lastFoalingDate, lastHeatDate, lastPregnancyLossDate, id, date, embryoAgeDays, state] = row;
+  const activeCovering =
+    id && date
+      ? { id, gestationStartDate: getGestationStartDate({ date, embryoAgeDays }), isConfirmed: state === 'confirmed' }
+      : null;
+  return { name, state: { mareId, lastFoalingDate, lastHeatDate, lastPregnancyLossDate, activeCovering } };
+}
+
+async function selectMares(session: Session, condition: string, parameters?: SqlValue[]): Promise<BreedingMare[]> {
+  const rows = await queryJsonRows<MareStateRow>(
     session,
     `WITH mares AS MATERIALIZED (
-       SELECT id, (SELECT max(closedDate) FROM coverings
-                   WHERE mareId = horses.id AND pregnancyState = 'foaled' AND closeReason IS NULL) AS lastFoalingDate
+       SELECT id, name,
+              (SELECT max(closedDate) FROM coverings
+               WHERE mareId = horses.id AND pregnancyState = 'foaled' AND closeReason IS NULL) AS lastFoalingDate
        FROM horses WHERE ${condition}
      )
-     SELECT mares.id, lastFoalingDate,
+     SELECT json_array(mares.id, name, lastFoalingDate,
             (SELECT max(startDate) FROM heatCycles WHERE mareId = mares.id),
             (SELECT max(closedDate) FROM coverings
              WHERE mareId = mares.id AND pregnancyState = 'lost' AND closeReason = 'pregnancyLoss'),
-            active.id, active.date, active.embryoAgeDays, active.pregnancyState
+            active.id, active.date, active.embryoAgeDays, active.pregnancyState)
      FROM mares
      LEFT JOIN coverings AS active ON active.rowid = coalesce(
        (SELECT rowid FROM coverings WHERE mareId = mares.id AND pregnancyState = 'confirmed'),
@@ -37,25 +48,19 @@ async function selectMareStates(session: Session, condition: string, parameters?
      )`,
     parameters,
   );
-  return rows.map(([mareId, lastFoalingDate, lastHeatDate, lastPregnancyLossDate, id, date, embryoAgeDays, state]) => ({
-    mareId,
-    lastFoalingDate,
-    lastHeatDate,
-    lastPregnancyLossDate,
-    activeCovering:
-      id && date
-        ? { id, gestationStartDate: getGestationStartDate({ date, embryoAgeDays }), isConfirmed: state === 'confirmed' }
-        : null,
-  }));
+  return rows.map(createBreedingMare);
 }
 
-/** Lists the state of every mare in the stable: not archived and not pedigree-only. */
-export function listMareStates(database: Database): Promise<MareState[]> {
-  return database.read((session) =>
-    selectMareStates(session, "archiveDate IS NULL AND sex = 'mare' AND NOT isPedigreeOnly"),
+/** Lists the stable's current mares that have a heat or a covering. The others have no status to show. */
+export function listBreedingMares(session: Session): Promise<BreedingMare[]> {
+  return selectMares(
+    session,
+    `archiveDate IS NULL AND sex = 'mare' AND NOT isPedigreeOnly
+     AND (EXISTS (SELECT 1 FROM heatCycles WHERE mareId = horses.id)
+       OR EXISTS (SELECT 1 FROM coverings WHERE mareId = horses.id))`,
   );
 }
 
 export function getMareState(database: Database, mareId: string): Promise<MareState> {
-  return database.read(async (session) => requireRow(await selectMareStates(session, 'id = ?', [mareId]), mareId));
+  return database.read(async (session) => requireRow(await selectMares(session, 'id = ?', [mareId]), mareId).state);
 }

@@ -1,18 +1,17 @@
 import type { EventSources } from '@/models/calendar/deriveEvents';
 import { getMonth, MONTHS_PER_YEAR, shiftMonth } from '@/models/calendar/month';
 import { addCalendarDays, type DateRange } from '@/models/dates';
-import type { SqlValue } from '@/services/SqlDriver';
 import type { Session } from '@/storage/database';
-import { queryRows } from '@/storage/rows';
+import { queryJsonRows } from '@/storage/rows';
 
-import { listMareStates } from '../breeding/mareStates';
+import { listBreedingMares } from '../breeding/mareStates';
 import { listDueItems } from '../care/dueItems';
 
 /** Births are stored in UTC. This margin covers every time zone, and the interval between twins. */
 const BIRTH_MARGIN_DAYS = 2;
 
 const STORED_EVENTS_SQL = `
-  SELECT json_object('kind', 'heat', 'sourceId', heat.id, 'date', startDate, 'horseId', mareId, 'horseName', name) AS item
+  SELECT json_object('kind', 'heat', 'sourceId', heat.id, 'date', startDate, 'horseId', mareId, 'horseName', name)
   FROM heatCycles AS heat CROSS JOIN horses ON horses.id = mareId
   WHERE startDate BETWEEN ?1 AND ?2 AND NOT isPedigreeOnly
   UNION ALL
@@ -28,7 +27,7 @@ const STORED_EVENTS_SQL = `
 
 const FOALINGS_SQL = `
   SELECT json_object('id', foalingId, 'firstBornAt', firstBornAt, 'horseId', mareId,
-    'horseName', coalesce(name, mareName)) AS item
+    'horseName', coalesce(name, mareName))
   FROM (SELECT foalingId, min(bornAt) AS firstBornAt FROM births NOT INDEXED
         WHERE bornAt BETWEEN ? AND ? GROUP BY foalingId)
   CROSS JOIN foalings ON foalings.id = foalingId
@@ -36,27 +35,10 @@ const FOALINGS_SQL = `
   WHERE isPedigreeOnly IS NOT TRUE`;
 
 const BIRTH_DATES_SQL = `
-  SELECT json_object('horseId', id, 'horseName', name, 'birthDate', birthDate) AS item
+  SELECT json_object('horseId', id, 'horseName', name, 'birthDate', birthDate)
   FROM horses
   WHERE archiveDate IS NULL AND NOT isExternal AND NOT isPedigreeOnly
     AND substr(birthDate, 6, 2) IN (SELECT value FROM json_each(?))`;
-
-const BREEDING_MARE_NAMES_SQL = `
-  SELECT json_array(id, name) AS item
-  FROM horses
-  WHERE archiveDate IS NULL AND sex = 'mare'
-    AND (EXISTS (SELECT 1 FROM heatCycles WHERE mareId = horses.id)
-      OR EXISTS (SELECT 1 FROM coverings WHERE mareId = horses.id))`;
-
-/** `sql` selects one JSON column, `item`. One JSON array crosses the driver much faster than a row per item. */
-async function queryJsonItems<Item>(session: Session, sql: string, parameters: SqlValue[]): Promise<Item[]> {
-  const rows = await queryRows<[json: string]>(
-    session,
-    `SELECT json_group_array(json(item)) FROM (${sql})`,
-    parameters,
-  );
-  return rows.flatMap(([json]) => JSON.parse(json) as Item[]);
-}
 
 /** Returns the two-digit numbers of the months that `range` touches. */
 function listMonthNumbers({ startDate, endDate }: DateRange): string[] {
@@ -69,24 +51,16 @@ function listMonthNumbers({ startDate, endDate }: DateRange): string[] {
   return monthNumbers;
 }
 
-async function listBreedingMares(session: Session): Promise<EventSources['mares']> {
-  const names = new Map(await queryJsonItems<[id: string, name: string]>(session, BREEDING_MARE_NAMES_SQL, []));
-  return (await listMareStates(session)).flatMap((state) => {
-    const name = names.get(state.mareId);
-    return name === undefined ? [] : [{ name, state }];
-  });
-}
-
 export async function loadEventSources(session: Session, range: DateRange): Promise<EventSources> {
   const { startDate, endDate } = range;
   return {
     mares: await listBreedingMares(session),
-    birthDates: await queryJsonItems(session, BIRTH_DATES_SQL, [JSON.stringify(listMonthNumbers(range))]),
-    foalings: await queryJsonItems(session, FOALINGS_SQL, [
+    birthDates: await queryJsonRows(session, BIRTH_DATES_SQL, [JSON.stringify(listMonthNumbers(range))]),
+    foalings: await queryJsonRows(session, FOALINGS_SQL, [
       addCalendarDays(startDate, -BIRTH_MARGIN_DAYS),
       addCalendarDays(endDate, BIRTH_MARGIN_DAYS),
     ]),
     dueItems: await listDueItems(session, range),
-    storedEvents: await queryJsonItems(session, STORED_EVENTS_SQL, [startDate, endDate]),
+    storedEvents: await queryJsonRows(session, STORED_EVENTS_SQL, [startDate, endDate]),
   };
 }

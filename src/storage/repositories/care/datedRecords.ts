@@ -1,14 +1,12 @@
-import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { IsoDate } from '@/models/dates';
 import { assertNotInFuture } from '@/models/validation';
 import type { Database, Session } from '@/storage/database';
 import { assertBornBy } from '@/storage/repositories/breeding/breedingChecks';
-import { getRow, queryRows, saveRow } from '@/storage/rows';
-import { horses } from '@/storage/schema';
+import { queryRows, requireRow, saveRow, selectTableRows } from '@/storage/rows';
 
-/** A table of one horse's history. It must have no boolean column, because its rows are read without conversion. */
+/** A table of one horse's history. */
 type DatedTable = SQLiteTable & Record<'id' | 'horseId' | 'date', SQLiteColumn>;
 
 /** SQLite reads a negative LIMIT as no limit. */
@@ -21,24 +19,21 @@ export function listDatedRecords<Table extends DatedTable>(
   horseId: string,
   maxRowCount = NO_LIMIT,
 ): Promise<Table['$inferSelect'][]> {
-  return database.read(async (session) => {
-    const columnNames = Object.keys(getTableColumns(table));
-    // One JSON text per row crosses the driver and parses faster than its values would one by one.
-    const jsonArguments = columnNames.map((name) => `'${name}', "${name}"`).join(', ');
-    const rows = await queryRows<[json: string]>(
-      session,
-      `SELECT json_object(${jsonArguments}) FROM "${getTableName(table)}"
-       WHERE horseId = ? ORDER BY date DESC, rowid DESC LIMIT ?`,
-      [horseId, maxRowCount],
-    );
-    return rows.map(([json]) => JSON.parse(json) as Table['$inferSelect']);
-  });
+  return database.read((session) =>
+    selectTableRows(session, table, 'WHERE horseId = ? ORDER BY date DESC, rowid DESC LIMIT ?', [horseId, maxRowCount]),
+  );
 }
 
 /** Refuses a date in the future or before the horse's birth. */
 export async function assertRecordDate(session: Session, horseId: string, date: IsoDate): Promise<void> {
   assertNotInFuture('date', date, session.getToday());
-  assertBornBy('date', date, await getRow(session, horses, horseId));
+  const rows = await queryRows<[name: string, birthDate: string | null]>(
+    session,
+    'SELECT name, birthDate FROM horses WHERE id = ?',
+    [horseId],
+  );
+  const [name, birthDate] = requireRow(rows, horseId);
+  assertBornBy('date', date, { id: horseId, name, birthDate });
 }
 
 export async function saveDatedRecord<Table extends DatedTable>(

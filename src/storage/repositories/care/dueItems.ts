@@ -5,7 +5,7 @@ import type { Treatment } from '@/models/care/healthRecord';
 import type { DateRange, IsoDate } from '@/models/dates';
 import { DomainError } from '@/models/DomainError';
 import type { Database, Session } from '@/storage/database';
-import { queryRows } from '@/storage/rows';
+import { queryJsonRows } from '@/storage/rows';
 import { healthRecords } from '@/storage/schema';
 
 import { getHealthRecord, saveHealthRecord, syncDueStates } from './healthRecords';
@@ -14,10 +14,21 @@ import { completePlanItem, getPlanItem, reopenPlanItem, savePlanItem, skipPlanIt
 const MIN_DATE = '0000-01-01';
 const MAX_DATE = '9999-12-31';
 
+type DueItemRow = [
+  source: DueItem['source'],
+  id: string,
+  horseId: string,
+  horseName: string,
+  dueDate: string,
+  kind: DueItem['kind'],
+  title: string | null,
+  templateKey: DueItem['templateKey'],
+  coveringId: string | null,
+];
+
 // Both partial indexes hold open rows only. INDEXED BY makes the query fail rather than scan the history.
 const DUE_ITEMS_SQL = `
-  SELECT json_object('source', source, 'id', due.id, 'horseId', horseId, 'horseName', horses.name, 'dueDate', dueDate,
-    'kind', kind, 'title', title, 'templateKey', templateKey, 'coveringId', coveringId)
+  SELECT json_array(source, due.id, horseId, horses.name, dueDate, kind, title, templateKey, coveringId)
   FROM (
     SELECT 'healthRecord' AS source, id, horseId, nextDue AS dueDate, kind,
       CASE WHEN kind NOT IN ('deworming', 'farrier') THEN product END AS title, NULL AS templateKey, NULL AS coveringId
@@ -38,8 +49,18 @@ export function listDueItems(
   { horseId, startDate = MIN_DATE, endDate = MAX_DATE }: { horseId?: string } & Partial<DateRange> = {},
 ): Promise<DueItem[]> {
   return database.read(async (session) => {
-    const rows = await queryRows<[json: string]>(session, DUE_ITEMS_SQL, [startDate, endDate, horseId ?? null]);
-    return rows.map(([json]) => JSON.parse(json) as DueItem);
+    const rows = await queryJsonRows<DueItemRow>(session, DUE_ITEMS_SQL, [startDate, endDate, horseId ?? null]);
+    return rows.map((row) => ({
+      source: row[0],
+      id: row[1],
+      horseId: row[2],
+      horseName: row[3],
+      dueDate: row[4],
+      kind: row[5],
+      title: row[6],
+      templateKey: row[7],
+      coveringId: row[8],
+    }));
   });
 }
 

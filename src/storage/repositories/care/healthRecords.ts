@@ -9,7 +9,7 @@ import {
 import { findClosedRecordIds } from '@/models/care/nextDue';
 import { matchesPlanItem, type PlanItem } from '@/models/care/planItem';
 import type { Database, Session } from '@/storage/database';
-import { deleteRow, getRow, queryRows } from '@/storage/rows';
+import { deleteRow, getRow, queryJsonRows, queryRows } from '@/storage/rows';
 import { healthRecords, planItems } from '@/storage/schema';
 
 import { listDatedRecords, saveDatedRecord } from './datedRecords';
@@ -28,9 +28,10 @@ export async function syncDueStates(
   session: Session,
   { horseId, kind }: Pick<HealthRecord, 'horseId' | 'kind'>,
 ): Promise<void> {
-  const rows = await queryRows<DueRow>(
+  const rows = await queryJsonRows<DueRow>(
     session,
-    'SELECT id, date, product, previousRecordId, dueState FROM healthRecords WHERE horseId = ? AND kind = ?',
+    `SELECT json_array(id, date, product, previousRecordId, dueState)
+     FROM healthRecords WHERE horseId = ? AND kind = ?`,
     [horseId, kind],
   );
   const records = rows.map(([id, date, product, previousRecordId, dueState]) => ({

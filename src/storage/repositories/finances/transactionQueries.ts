@@ -7,7 +7,7 @@ import {
 import type { Transaction, TransactionCategory, TransactionType } from '@/models/finances/transaction';
 import type { SqlValue } from '@/services/SqlDriver';
 import type { Database } from '@/storage/database';
-import { queryRows } from '@/storage/rows';
+import { queryJsonRows, queryRows } from '@/storage/rows';
 
 interface Condition {
   sql: string;
@@ -41,10 +41,10 @@ function createFilterCondition({ year, horseId }: TransactionFilter): Condition 
 /** Lists the transactions that match `condition`, newest first, with the current name of each linked horse. */
 export function selectTransactions(database: Database, condition: Condition): Promise<Transaction[]> {
   return database.read(async (session) => {
-    const rows = await queryRows<TransactionRow>(
+    const rows = await queryJsonRows<TransactionRow>(
       session,
-      `SELECT transactions.id, date, type, category, amount, currency, horseId, coalesce(horses.name, horseName),
-              contractId, isDeposit, counterparty, documentNo, note
+      `SELECT json_array(transactions.id, date, type, category, amount, currency, horseId,
+              coalesce(horses.name, horseName), contractId, isDeposit, counterparty, documentNo, note)
        FROM transactions LEFT JOIN horses ON horses.id = horseId
        WHERE ${condition.sql} ORDER BY date DESC, transactions.rowid DESC`,
       condition.parameters,

@@ -4,8 +4,8 @@ import type { Language } from '@/models/settings/settings';
 import { sortByName } from '@/models/sorting';
 import type { SqlValue } from '@/services/SqlDriver';
 import type { Database, Session } from '@/storage/database';
-import { listMareStates } from '@/storage/repositories/breeding/mareStates';
-import { queryRows } from '@/storage/rows';
+import { listBreedingMares } from '@/storage/repositories/breeding/mareStates';
+import { queryJsonRows, queryRows } from '@/storage/rows';
 
 type SummaryRow = [
   id: string,
@@ -25,10 +25,10 @@ type SummaryRow = [
 ];
 
 async function selectHorses(session: Session, clauses: string, parameters?: SqlValue[]): Promise<HorseListItem[]> {
-  const rows = await queryRows<SummaryRow>(
+  const rows = await queryJsonRows<SummaryRow>(
     session,
-    `SELECT id, name, sex, breedCode, colour, birthDate, microchip, registrationNo, thumbnailPath,
-            isExternal, isFoal, isPedigreeOnly, foalStatus, archiveReason
+    `SELECT json_array(id, name, sex, breedCode, colour, birthDate, microchip, registrationNo, thumbnailPath,
+            isExternal, isFoal, isPedigreeOnly, foalStatus, archiveReason)
      FROM horses ${clauses}`,
     parameters,
   );
@@ -60,7 +60,7 @@ export function listHorses(
     const archiveCondition = isArchived ? 'archiveDate IS NOT NULL' : 'archiveDate IS NULL';
     const items = await selectHorses(session, `WHERE ${archiveCondition} AND NOT isPedigreeOnly`);
     if (!isArchived) {
-      const statesByMareId = new Map((await listMareStates(session)).map((state) => [state.mareId, state]));
+      const statesByMareId = new Map((await listBreedingMares(session)).map(({ state }) => [state.mareId, state]));
       for (const item of items) item.mareState = statesByMareId.get(item.id) ?? null;
     }
     return sortByName(items, language);

@@ -1,5 +1,3 @@
-import { desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
-
 import { groupItems } from '@/models/collections';
 import {
   type Contract,
@@ -16,12 +14,13 @@ import {
   isActiveContract,
   listLinkableIncome,
 } from '@/models/sales/sale';
+import type { SqlValue } from '@/services/SqlDriver';
 import type { Database, Session } from '@/storage/database';
 import { selectTransactions } from '@/storage/repositories/finances/transactionQueries';
 import { getHorseDetail } from '@/storage/repositories/horses/horseDetail';
 import { getHorse } from '@/storage/repositories/horses/horses';
 import { getSettings } from '@/storage/repositories/settings/settings';
-import { getRow, requireRow } from '@/storage/rows';
+import { getRow, requireRow, selectTableRows } from '@/storage/rows';
 import { contracts } from '@/storage/schema';
 
 import { getWaitingEntry } from './waitingEntries';
@@ -31,19 +30,24 @@ export function getContract(database: Database, contractId: string): Promise<Con
 }
 
 /** `condition` must match both contracts of a sale or neither. */
-function selectContracts(database: Database, condition?: SQL): Promise<ContractWithPayments[]> {
+function selectContracts(
+  database: Database,
+  condition: string,
+  parameters: SqlValue[],
+): Promise<ContractWithPayments[]> {
   return database.read(async (session) => {
-    const rows = await session.orm
-      .select()
-      .from(contracts)
-      .where(condition)
-      .orderBy(desc(contracts.signedDate), desc(sql`rowid`));
+    const rows = await selectTableRows(
+      session,
+      contracts,
+      `WHERE ${condition} ORDER BY signedDate DESC, rowid DESC`,
+      parameters,
+    );
     // A sale is identified by its first contract.
     const saleIds = new Map<string | null, string>(rows.map(({ id, reservationId }) => [id, reservationId ?? id]));
     const purchaseIds = new Map(rows.map(({ id, reservationId }) => [reservationId, id]));
     const payments = await selectTransactions(session, {
-      sql: 'contractId IN (SELECT value FROM json_each(?))',
-      parameters: [JSON.stringify([...saleIds.keys()])],
+      sql: `contractId IN (SELECT id FROM contracts WHERE ${condition})`,
+      parameters,
     });
     const paymentsBySaleId = groupItems(payments, ({ contractId }) => saleIds.get(contractId));
     return rows.map((contract) => ({
@@ -56,12 +60,12 @@ function selectContracts(database: Database, condition?: SQL): Promise<ContractW
 
 /** Lists every contract, newest first. */
 export function listContracts(database: Database): Promise<ContractWithPayments[]> {
-  return selectContracts(database);
+  return selectContracts(database, 'true', []);
 }
 
 /** A `horseId` of null lists the contracts of deleted horses. */
 export function listHorseContracts(database: Database, horseId: string | null): Promise<ContractWithPayments[]> {
-  return selectContracts(database, horseId === null ? isNull(contracts.horseId) : eq(contracts.horseId, horseId));
+  return selectContracts(database, 'horseId IS ?', [horseId]);
 }
 
 export function getHorseSale(database: Database, horseId: string): Promise<HorseSale> {

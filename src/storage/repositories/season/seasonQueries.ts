@@ -4,7 +4,7 @@ import type { SeasonCovering } from '@/models/season/coveredHeat';
 import { type Broodmare, getEarliestOngoingDate, MIN_BROODMARE_AGE_YEARS } from '@/models/season/seasonSummary';
 import type { SqlValue } from '@/services/SqlDriver';
 import type { Session } from '@/storage/database';
-import { queryRows } from '@/storage/rows';
+import { queryJsonRows, queryRows } from '@/storage/rows';
 
 type CoveringRow = [
   id: string,
@@ -40,12 +40,6 @@ type PlanItemRow = [
   dueDate: string,
 ];
 
-/** Runs a query that selects its rows as one JSON array, which crosses the driver faster than separate values. */
-async function queryJsonRows<Row>(session: Session, sql: string, parameters?: SqlValue[]): Promise<Row[]> {
-  const [result] = await queryRows<[json: string]>(session, sql, parameters);
-  return result ? (JSON.parse(result[0]) as Row[]) : [];
-}
-
 export async function selectSeasonCoverings(
   session: Session,
   condition: string,
@@ -53,7 +47,7 @@ export async function selectSeasonCoverings(
 ): Promise<SeasonCovering[]> {
   const rows = await queryJsonRows<CoveringRow>(
     session,
-    `SELECT json_group_array(json_array(
+    `SELECT json_array(
        id, date, iif(pregnancyState = 'lost', coalesce(closeReason, 'notPregnant'), pregnancyState), closedDate,
        stallionId, coalesce((SELECT name FROM horses WHERE horses.id = stallionId), stallionName, ''),
        donorMareId, embryoAgeDays,
@@ -62,7 +56,7 @@ export async function selectSeasonCoverings(
          WHERE foalings.coveringId = coverings.id AND births.outcome = 'live'
        ), 0),
        mareId
-     )) FROM coverings WHERE ${condition}`,
+     ) FROM coverings WHERE ${condition}`,
     parameters,
   );
   return rows.map((row) => ({
@@ -87,12 +81,12 @@ export async function selectSeasonCoverings(
 export async function selectBroodmares(session: Session, year: number, axis: DateRange): Promise<Broodmare[]> {
   const rows = await queryJsonRows<BroodmareRow>(
     session,
-    `SELECT json_group_array(json_array(
+    `SELECT json_array(
        id, name, colour, thumbnailPath, archiveReason,
        (SELECT group_concat(startDate) FROM heatCycles WHERE mareId = horses.id AND startDate BETWEEN ?1 AND ?3),
        (SELECT max(date) FROM mareExams WHERE mareId = horses.id),
        checks.dueDate
-     )) FROM horses
+     ) FROM horses
      LEFT JOIN (
        SELECT horseId, min(dueDate) AS dueDate FROM planItems INDEXED BY planItems_open
        WHERE state = 'open' AND templateKey IS NULL
@@ -138,7 +132,7 @@ export async function selectNextPlanItems(session: Session): Promise<DueTask[]> 
   // Beside min(), SQLite takes the other columns from the row that holds the minimum.
   const rows = await queryJsonRows<PlanItemRow>(
     session,
-    `SELECT json_group_array(json_array(id, horseId, coveringId, kind, templateKey, title, dueDate)) FROM (
+    `SELECT json_array(id, horseId, coveringId, kind, templateKey, title, dueDate) FROM (
        SELECT rowid AS itemRowid, min(dueDate) FROM planItems INDEXED BY planItems_open
        WHERE state = 'open' AND coveringId IS NOT NULL GROUP BY horseId
      ) CROSS JOIN planItems ON planItems.rowid = itemRowid`,
