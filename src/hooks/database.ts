@@ -1,18 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  QueryCache,
-  QueryClient,
-  type QueryKey,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId, useMemo } from 'react';
 
-import { DomainError } from '@/models/DomainError';
 import { createRequiredContext } from '@/services/createRequiredContext';
-import type { Logger } from '@/services/Logger';
 import type { Database, RootDatabase } from '@/storage/database';
+
+import { DATABASE_QUERY_META } from './queryClient';
 
 export const [DatabaseContext, useDatabase] = createRequiredContext<RootDatabase>('DatabaseContext');
 
@@ -25,21 +18,6 @@ export type Commands<Functions extends RepositoryFunctions> = {
     : never;
 };
 
-export function createQueryClient(database: RootDatabase, logger: Logger): QueryClient {
-  const queryClient = new QueryClient({
-    // Only a commit changes data. gcTime 0 means that a newly opened screen never starts from an old result.
-    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } },
-    queryCache: new QueryCache({
-      onError(error, query) {
-        if (!(error instanceof DomainError)) logger.logError(`Query ${String(query.queryKey[0])}`, error);
-      },
-    }),
-  });
-  // Invalidation alone would keep a first load that is under way, whose result may predate the commit.
-  database.addCommitListener(() => void queryClient.cancelQueries().then(() => queryClient.invalidateQueries()));
-  return queryClient;
-}
-
 /** Loads data for a screen and reloads it after each commit. A hidden screen reloads when it regains focus. */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
@@ -50,6 +28,7 @@ export function useDatabaseQuery<Data>(
   return useQuery({
     queryKey,
     queryFn: () => loadData(database),
+    meta: DATABASE_QUERY_META,
     enabled: (query) => isFocused || query.state.data === undefined,
     placeholderData: keepPreviousData,
   });
@@ -61,6 +40,7 @@ export function useEditorQuery<Data>(loadData: (database: Database) => Promise<D
   return useQuery({
     queryKey: ['editor', useId()],
     queryFn: () => loadData(database),
+    meta: DATABASE_QUERY_META,
     enabled: (query) => query.state.data === undefined,
   });
 }

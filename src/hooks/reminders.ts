@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,6 +8,7 @@ import { createRequiredContext } from '@/services/createRequiredContext';
 import { useServices } from '@/services/Services';
 
 import { useDatabase } from './database';
+import { createLowPriorityDatabase } from './queryClient';
 
 interface ReminderState {
   /** The result of the last rebuild. */
@@ -22,10 +24,14 @@ export const [ReminderContext, useReminderState] = createRequiredContext<Reminde
  */
 export function useReminderSync(): ReminderState {
   const database = useDatabase();
+  const queryClient = useQueryClient();
   const services = useServices();
   const localization = useLocalization();
   const [status, setStatus] = useState<ReminderStatus>('scheduled');
-  const sync = useMemo(() => createReminderSync(database, services, setStatus), [database, services]);
+  const sync = useMemo(
+    () => createReminderSync(createLowPriorityDatabase(database, queryClient), services, setStatus),
+    [database, queryClient, services],
+  );
   const requestRebuild = useCallback(() => sync.requestRebuild(localization), [localization, sync]);
 
   useEffect(() => {

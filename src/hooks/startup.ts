@@ -11,7 +11,7 @@ import { openDatabase } from '@/storage/openDatabase';
 import { clearTemporaryFiles } from '@/storage/photos/storedFiles';
 import { getOrCreateSettings } from '@/storage/repositories/settings/settings';
 
-import { createQueryClient } from './database';
+import { createQueryClient } from './queryClient';
 
 const FALLBACK_CURRENCY = 'EUR';
 

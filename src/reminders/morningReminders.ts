@@ -46,11 +46,23 @@ function createMorningContent(localization: Localization, { date, events }: Morn
   };
 }
 
-export function createMorningReminder(localization: Localization, morning: Morning): Reminder {
-  return {
+/** Returns a function that calls `format` once for each distinct list of arguments. */
+function memoizeText<Format extends (...parameters: never[]) => unknown>(format: Format): Format {
+  const textsByKey = new Map<string, unknown>();
+  return ((...parameters) => {
+    const key = JSON.stringify(parameters);
+    if (!textsByKey.has(key)) textsByKey.set(key, format(...parameters));
+    return textsByKey.get(key);
+  }) as Format;
+}
+
+export function createMorningReminders(localization: Localization, mornings: readonly Morning[]): Reminder[] {
+  // The mornings repeat a few phrases hundreds of times. Translating each again would block touches after every commit.
+  const memoizedLocalization = { ...localization, t: memoizeText(localization.t) };
+  return mornings.map((morning) => ({
     id: getMorningReminderId(morning.date),
     channel: 'calendar',
     triggerAt: getMorningTime(morning.date),
-    ...createMorningContent(localization, morning),
-  };
+    ...createMorningContent(memoizedLocalization, morning),
+  }));
 }

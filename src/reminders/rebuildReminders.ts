@@ -9,7 +9,7 @@ import { listActiveFoalings } from '@/storage/repositories/foaling/foalingQuerie
 import { getSettings } from '@/storage/repositories/settings/settings';
 
 import { createFoalingAlerts } from './foalingAlerts';
-import { createMorningReminder, getMorningReminderId } from './morningReminders';
+import { createMorningReminders, getMorningReminderId } from './morningReminders';
 import { getMorningTime, groupEventsByMorning, type Morning, type MorningOptions } from './mornings';
 import { readTriggerLog, type TriggerLog, updateTriggerLog } from './triggerLog';
 
@@ -81,7 +81,7 @@ export async function rebuildReminders(
   const mornings = groupEventsByMorning(events, morningOptions).slice(0, MAX_REMINDER_COUNT + 1);
   const reminders = limitReminders(localization, [
     ...alerts.filter(({ triggerAt }) => triggerAt > now),
-    ...mornings.map((morning) => createMorningReminder(localization, morning)),
+    ...createMorningReminders(localization, mornings),
   ]);
   const elapsedAlertIds = alerts.filter(({ triggerAt }) => triggerAt <= now).map(({ id }) => id);
 
