@@ -6,6 +6,7 @@ import { findChromium } from './scripts/findChromium';
 const PORT = 8765;
 /** Set PREVIEW_URL to test a server that is already running instead of the static export. */
 const previewUrl = process.env.PREVIEW_URL;
+const executablePath = findChromium();
 
 const SCREENSHOT_VARIANTS = [
   { language: 'en', textSize: 'normal', viewport: { width: 390, height: 844 } },
@@ -24,10 +25,17 @@ export default defineConfig<AppOptions>({
     locale: 'en-GB',
     timezoneId: 'Europe/Prague',
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium(), args: ['--disable-lcd-text'] },
+    launchOptions: { executablePath, args: ['--disable-lcd-text'] },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      timeout: 300_000,
+      // Hermes has no JIT. --jitless would also disable WebAssembly, which the preview's SQLite needs.
+      use: { launchOptions: { executablePath, args: ['--js-flags=--no-opt --no-sparkplug --no-maglev'] } },
+    },
     ...SCREENSHOT_VARIANTS.flatMap((variant) =>
       (['light', 'dark'] as const).map((colorScheme) => ({
         name: `screenshots-${variant.language}-${colorScheme}`,

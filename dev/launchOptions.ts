@@ -7,7 +7,7 @@ import { DATABASE_FAULTS } from './faultControls';
 
 const launchOptionsSchema = z
   .object({
-    scenario: z.enum(['empty', 'demo']),
+    scenario: z.enum(['empty', 'demo', 'large']),
     language: z.enum(LANGUAGES),
     textSize: z.enum(TEXT_SIZES),
     fault: z.enum(DATABASE_FAULTS),

@@ -9,6 +9,7 @@ import { getOrCreateSettings, updateSettings } from '@/storage/repositories/sett
 import * as schema from '@/storage/schema';
 
 import { seedDemoStable } from './demo/seedDemoStable';
+import { seedLargeStable } from './largeStable/seedLargeStable';
 import type { LaunchOptions } from './launchOptions';
 
 async function resetData(session: Session, services: Services, options: LaunchOptions): Promise<void> {
@@ -25,6 +26,7 @@ async function resetData(session: Session, services: Services, options: LaunchOp
   await getOrCreateSettings(session, { language, defaultCurrency: 'EUR' });
   await updateSettings(session, { textSize, isOnboarded: scenario !== 'empty' });
   if (scenario === 'demo') await seedDemoStable(session, services);
+  if (scenario === 'large') await seedLargeStable(session, { mareCount: 200, seed: 1 });
 }
 
 /** Replaces all data when `options` name a scenario. A first launch without one gets the demo stable. */
