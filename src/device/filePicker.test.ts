@@ -8,12 +8,10 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 it('moves the cached copy to a generated name', async () => {
   const { fileStore } = createFakeServices();
   await fileStore.writeBytes('cache/copy', Uint8Array.of(1, 2, 3));
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: fileStore.getUri('cache/copy'), name: '../herd.csv', lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: fileStore.getUri('cache/copy'), name: '../herd.csv', lastModified: 0 }],
+  });
 
   const file = await createDeviceFilePicker(fileStore, { createId: () => 'generated' }).pickFile();
 
