@@ -4,6 +4,7 @@ import type { Localization } from '@/i18n/localization';
 import type { CalendarEvent } from '@/models/calendar/calendarEvent';
 import { getEventTarget } from '@/models/calendar/tapTarget';
 import type { IsoDate } from '@/models/dates';
+import { memoizeByArguments } from '@/models/memoize';
 import type { Reminder } from '@/services/Scheduler';
 
 import { getMorningTime, type Morning } from './mornings';
@@ -46,19 +47,9 @@ function createMorningContent(localization: Localization, { date, events }: Morn
   };
 }
 
-/** Returns a function that calls `format` once for each distinct list of arguments. */
-function memoizeText<Format extends (...parameters: never[]) => unknown>(format: Format): Format {
-  const textsByKey = new Map<string, unknown>();
-  return ((...parameters) => {
-    const key = JSON.stringify(parameters);
-    if (!textsByKey.has(key)) textsByKey.set(key, format(...parameters));
-    return textsByKey.get(key);
-  }) as Format;
-}
-
 export function createMorningReminders(localization: Localization, mornings: readonly Morning[]): Reminder[] {
   // The mornings repeat a few phrases hundreds of times. Translating each again would block touches after every commit.
-  const memoizedLocalization = { ...localization, t: memoizeText(localization.t) };
+  const memoizedLocalization = { ...localization, t: memoizeByArguments(localization.t) };
   return mornings.map((morning) => ({
     id: getMorningReminderId(morning.date),
     channel: 'calendar',

@@ -70,12 +70,12 @@ export async function rebuildReminders(
   { localization, canRequestPermission }: RebuildOptions,
 ): Promise<ScheduleResult> {
   const { t } = localization;
-  const triggerLog = await readTriggerLog(services);
   const { areRemindersEnabled, leadDays } = await getSettings(database);
+  const alerts = createFoalingAlerts(localization, await listActiveFoalings(database));
+  const triggerLog = await readTriggerLog(services);
   const now = services.clock.getNow().toISOString();
   const morningOptions = { now, leadDays, triggerLog };
 
-  const alerts = createFoalingAlerts(localization, await listActiveFoalings(database));
   const events = areRemindersEnabled ? await listUpcomingEvents(database, morningOptions) : [];
   // One morning beyond the limit is enough to tell that the limit is exceeded.
   const mornings = groupEventsByMorning(events, morningOptions).slice(0, MAX_REMINDER_COUNT + 1);

@@ -23,8 +23,10 @@ export function selectTableRows<Table extends SQLiteTable>(
   clauses: string,
   parameters: readonly SqlValue[],
 ): Promise<Table['$inferSelect'][]> {
-  const columns: SQLiteColumn[] = Object.values(getTableColumns(table));
-  const jsonArguments = columns.map((column) => `'${column.name}', ${buildJsonExpression(column)}`).join(', ');
+  const columns = Object.values(getTableColumns(table));
+  const jsonArguments = columns
+    .map((column: SQLiteColumn) => `'${column.name}', ${buildJsonExpression(column)}`)
+    .join(', ');
   return queryJsonRows(
     session,
     `SELECT json_object(${jsonArguments}) FROM "${getTableName(table)}" ${clauses}`,
