@@ -159,6 +159,13 @@ describe('health record content', () => {
     expect(await exportText('healthRecord', mare.id)).toContain(expectedText);
   });
 
+  it('omits the dose column when no treatment has a dose', async () => {
+    const mare = await insertMare(context.database);
+    await insertHealthRecord(context.database, mare.id, { dose: null });
+
+    expect(await exportText('healthRecord', mare.id)).not.toContain('Dose');
+  });
+
   it('states that there are no treatments', async () => {
     const mare = await insertMare(context.database);
 

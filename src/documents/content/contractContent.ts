@@ -4,10 +4,11 @@ import { formatMoney } from '@/i18n/moneyLabels';
 import type { Contract } from '@/models/sales/contract';
 import { getSnapshotHorse } from '@/models/sales/contractSnapshot';
 
+import { formatContactLines } from './contactLines';
 import { type FieldGroup, omitEmptyFields } from './fields';
 import { listIdentityFields } from './horseFields';
 import { createLetterhead, type Letterhead } from './letterhead';
-import { createPrintableText } from './printableText';
+import { listTermParagraphs, type TermParagraph } from './termParagraphs';
 
 /** Every text of a contract. The PDF and Word renderers add only layout. */
 export interface ContractContent {
@@ -19,7 +20,7 @@ export interface ContractContent {
   parties: FieldGroup[];
   horse: FieldGroup;
   amounts: FieldGroup;
-  terms: FieldGroup & { paragraphs: string[] };
+  terms: FieldGroup & { paragraphs: TermParagraph[] };
   signatures: { title: string; placeAndDateLabel: string; signers: string[] };
 }
 
@@ -28,14 +29,14 @@ function listParties({ t }: Localization, contract: Contract): FieldGroup[] {
     ...omitEmptyFields([{ label: t('documents:contract.stable'), value: contract.sellerStableName }]),
     { label: t('documents:contract.name'), value: contract.sellerOwnerName },
     { label: t('documents:contract.address'), value: contract.sellerAddress },
-    { label: t('documents:contract.contact'), value: contract.sellerContact },
+    { label: t('documents:contract.contact'), value: formatContactLines(contract.sellerContact) },
     ...omitEmptyFields([{ label: t('sales:detail.taxNumber'), value: contract.sellerTaxNumber }]),
     { label: t('sales:detail.bankAccount'), value: contract.sellerBankAccount },
   ];
   const buyerFields = [
     { label: t('documents:contract.name'), value: contract.buyerName },
     { label: t('documents:contract.address'), value: contract.buyerAddress },
-    { label: t('documents:contract.contact'), value: contract.buyerContact },
+    { label: t('documents:contract.contact'), value: formatContactLines(contract.buyerContact) },
   ];
   return [
     { title: t('sales:groups.seller'), fields: sellerFields },
@@ -61,7 +62,7 @@ function createAmountGroup(localization: Localization, { price, deposit, currenc
 export function createContractContent(localization: Localization, contract: Contract): ContractContent {
   const { t, formatDate } = localization;
   const { horseName, buyerName, sellerStableName, sellerOwnerName, handoverDate, cancelledDate } = contract;
-  const title = t(`sales:titles.${contract.type}`);
+  const title = t(`documents:titles.${contract.type}`);
   const signedDate = formatDate(contract.signedDate);
   const seller = {
     stableName: sellerStableName,
@@ -89,9 +90,7 @@ export function createContractContent(localization: Localization, contract: Cont
         { label: t('sales:fields.signedDate'), value: signedDate },
         { label: t('sales:fields.handoverDate'), value: handoverDate && formatDate(handoverDate) },
       ],
-      paragraphs: createPrintableText(contract.terms)
-        .split('\n')
-        .filter((line) => line.trim() !== ''),
+      paragraphs: listTermParagraphs(contract.terms),
     },
     signatures: {
       title: t('documents:contract.signatures'),

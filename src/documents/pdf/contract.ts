@@ -2,6 +2,7 @@ import type { PrintJob } from '@/services/PdfPrinter';
 
 import type { ContractContent } from '../content/contractContent';
 import type { Field, FieldGroup } from '../content/fields';
+import type { TermParagraph } from '../content/termParagraphs';
 import { buildHtml, type Html } from './html';
 import { createPrintJob } from './page';
 import { renderFieldColumns, renderFields } from './tables';
@@ -13,7 +14,10 @@ const STYLES = buildHtml`<style>
   .cancellation { margin-top: 10pt; padding: 6pt 10pt; border: 1pt solid; color: var(--error); font-weight: 700; }
   .amounts { padding: 7pt 12pt; border-radius: 4pt; background: var(--card); }
   .amounts strong { font-size: 12pt; }
+  .fields td { height: 18.5pt; }
   .term { margin-top: 3.5pt; }
+  .clause { padding-left: 16pt; text-indent: -16pt; }
+  .clause span { display: inline-block; width: 16pt; text-indent: 0; }
   .terms-heading { margin-bottom: 7pt; }
   .signatures { break-before: avoid; }
   .signature-line { margin-top: 28pt; padding-top: 2pt; border-top: 0.75pt solid var(--line); }
@@ -27,8 +31,9 @@ function renderAmount({ label, value }: Field): Html {
   return buildHtml`<div><p class="caption">${label}</p><strong>${value}</strong></div>`;
 }
 
-function renderTerm(paragraph: string): Html {
-  return buildHtml`<p class="term multiline">${paragraph}</p>`;
+function renderTerm({ clauseNumber, text }: TermParagraph): Html {
+  if (clauseNumber === null) return buildHtml`<p class="term multiline">${text}</p>`;
+  return buildHtml`<p class="term clause multiline"><span>${clauseNumber}</span>${text}</p>`;
 }
 
 function renderSignatures({ signatures, reference }: ContractContent): Html {
@@ -51,7 +56,7 @@ function renderSignatures({ signatures, reference }: ContractContent): Html {
 function renderTermsAndSignatures(content: ContractContent): Html {
   const { paragraphs } = content.terms;
   const closingParagraph = paragraphs.at(-1);
-  if (closingParagraph === undefined || closingParagraph.length > MAX_CLOSING_PARAGRAPH_LENGTH) {
+  if (closingParagraph === undefined || closingParagraph.text.length > MAX_CLOSING_PARAGRAPH_LENGTH) {
     return buildHtml`${paragraphs.map(renderTerm)}${renderSignatures(content)}`;
   }
   return buildHtml`
@@ -60,7 +65,7 @@ function renderTermsAndSignatures(content: ContractContent): Html {
 }
 
 export function renderContract(content: ContractContent): PrintJob {
-  const { letterhead, cancellationNotice, parties, horse, amounts, terms } = content;
+  const { letterhead, reference, cancellationNotice, parties, horse, amounts, terms } = content;
   const body = buildHtml`
     ${cancellationNotice && buildHtml`<p class="cancellation">${cancellationNotice}</p>`}
     <div class="columns">${parties.map(renderParty)}</div>
@@ -71,5 +76,5 @@ export function renderContract(content: ContractContent): PrintJob {
     </section>
     <section class="terms-heading unbroken"><h2>${terms.title}</h2>${renderFieldColumns(terms.fields)}</section>
     ${renderTermsAndSignatures(content)}`;
-  return createPrintJob({ orientation: 'portrait', letterhead, styles: STYLES, body });
+  return createPrintJob({ orientation: 'portrait', letterhead, reference, styles: STYLES, body });
 }

@@ -16,7 +16,7 @@ export function renderHealthRecord(
   data: HorseRecordData & { dueItems: DueItem[] },
 ): PrintJob {
   return renderHorseRecord(localization, data, localization.t('documents:titles.healthRecord'), [
-    renderTableSection(localization.t('care:health.nextDue'), data.dueItems, listScheduleColumns(localization)),
+    renderTableSection(localization.t('documents:record.dueItems'), data.dueItems, listScheduleColumns(localization)),
     renderTreatments(localization, data.treatments),
     renderMeasurements(localization, data.measurements),
   ]);

@@ -1,4 +1,5 @@
 import { formatDueTitle, formatMetricValue } from '@/i18n/careLabels';
+import { joinFacts } from '@/i18n/formatters';
 import type { Localization } from '@/i18n/localization';
 import type { DueItem } from '@/models/care/dueItem';
 import { getWithdrawalEndDate, type HealthRecord } from '@/models/care/healthRecord';
@@ -25,7 +26,8 @@ export interface HorseRecordData {
 const STYLES = buildHtml`<style>
   .identity { padding-top: 14pt; }
   .identity .name { padding-bottom: 4pt; font-size: 18pt; }
-  .identity .portrait { flex: none; width: 200pt; height: 150pt; }
+  .identity .portrait { flex: none; width: 168pt; height: 126pt; }
+  .identity .fields th { width: 92pt; }
   .parent { padding: 7pt 10pt; border-radius: 4pt; background: var(--card); }
   .parent .name { font-size: 11pt; }
   .chart { display: block; width: 100%; }
@@ -42,7 +44,7 @@ export function listScheduleColumns(localization: Localization): Column<Schedule
       widthPercent: DATE_COLUMN_PERCENT,
       renderCell: (item) => formatDate(item.dueDate),
     },
-    { label: t('care:plan.itemTitle'), renderCell: (item) => formatDueTitle(localization, item) },
+    { label: t('documents:record.procedure'), renderCell: (item) => formatDueTitle(localization, item) },
   ];
 }
 
@@ -56,12 +58,15 @@ function renderTreatmentDetails(localization: Localization, treatment: HealthRec
 export function renderTreatments(localization: Localization, treatments: readonly HealthRecord[]): Html {
   const { t, formatDate } = localization;
   const title = t('documents:record.treatments');
-  const table = renderTableSection(title, treatments, [
+  const columns: Column<HealthRecord>[] = [
     { label: t('common:fields.date'), widthPercent: DATE_COLUMN_PERCENT, renderCell: ({ date }) => formatDate(date) },
     { label: t('care:fields.type'), widthPercent: 19, renderCell: ({ kind }) => t(`care:kinds.${kind}`) },
     { label: t('care:health.product.vet'), renderCell: (treatment) => renderTreatmentDetails(localization, treatment) },
-    { label: t('care:health.dose'), widthPercent: 17, renderCell: ({ dose }) => dose },
-  ]);
+  ];
+  if (treatments.some(({ dose }) => dose)) {
+    columns.push({ label: t('care:health.dose'), widthPercent: 17, renderCell: ({ dose }) => dose });
+  }
+  const table = renderTableSection(title, treatments, columns);
   return table ?? buildHtml`<h2>${title}</h2><p>${t('documents:record.noTreatments')}</p>`;
 }
 
@@ -94,5 +99,6 @@ export function renderHorseRecord(
     ${sections}
     <footer class="caption">${localization.t('documents:page.source')}</footer>`;
   const letterhead = createLetterhead(localization, stable, title);
-  return createPrintJob({ orientation: 'portrait', letterhead, styles: STYLES, body });
+  const reference = joinFacts(title, horse.name);
+  return createPrintJob({ orientation: 'portrait', letterhead, reference, styles: STYLES, body });
 }

@@ -12,7 +12,8 @@ import { LIGHT_PALETTE } from '@/theme/palette';
 import type { PrintedHorse } from '../content/horseFields';
 import type { Letterhead } from '../content/letterhead';
 import { buildHtml, buildJpegImage, type Html, serializeHtml } from './html';
-import { BASE_STYLES, PAGE_NUMBER_STYLES } from './styles';
+import { renderPageFooterStyles } from './pageFooter';
+import { BASE_STYLES } from './styles';
 
 const EMBLEM = buildHtml`
   <svg viewBox="0 0 ${HORSE_HEAD_VIEW_BOX_SIZE} ${HORSE_HEAD_VIEW_BOX_SIZE}" fill="${LIGHT_PALETTE.primary}">
@@ -37,18 +38,20 @@ export function renderPortrait({ photoBase64 }: PrintedHorse): Html {
 interface DocumentParts {
   orientation: PrintJob['orientation'];
   letterhead: Letterhead;
+  /** Identifies each page of a document that can have several. */
+  reference?: string;
   styles: Html;
   body: Html;
 }
 
-export function createPrintJob({ orientation, letterhead, styles, body }: DocumentParts): PrintJob {
+export function createPrintJob({ orientation, letterhead, reference, styles, body }: DocumentParts): PrintJob {
   const html = buildHtml`<!DOCTYPE html>
     <html lang="${letterhead.locale}">
       <head>
         <meta charset="utf-8">
         <meta name="viewport" content="width=device-width, initial-scale=1">
         <title>${letterhead.title}</title>
-        ${[BASE_STYLES, orientation === 'portrait' && PAGE_NUMBER_STYLES, styles]}
+        ${[BASE_STYLES, reference !== undefined && renderPageFooterStyles(reference), styles]}
       </head>
       <body>${renderLetterhead(letterhead)}${body}</body>
     </html>`;

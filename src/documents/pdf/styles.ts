@@ -35,22 +35,11 @@ export const BASE_STYLES = buildHtml`<style>
   th { color: var(--secondary); font-size: 8pt; }
   .fields th { width: 38%; padding: 3.5pt 6pt 2pt 0; font-weight: 400; }
   .fields td { padding: 2.5pt 0; }
-  .fields .blank { height: 20pt; border-bottom: 0.75pt solid var(--line); }
+  .fields .blank { border-bottom: 0.75pt solid var(--line); }
   .records th { padding: 4pt 6pt; background: var(--card); }
   .records td { padding: 3.5pt 6pt; }
 
   .portrait { position: relative; overflow: hidden; border-radius: 4pt; background: var(--card); }
   .portrait img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
   .portrait svg { position: absolute; top: 18%; width: 100%; height: 64%; opacity: 0.3; }
-</style>`;
-
-/** WebKit ignores page margin boxes, so a PDF made on iOS has no page numbers. */
-export const PAGE_NUMBER_STYLES = buildHtml`<style>
-  @page {
-    @bottom-right {
-      content: counter(page) ' / ' counter(pages);
-      color: ${colors.secondaryText};
-      font: 8pt Helvetica, Arial, sans-serif;
-    }
-  }
 </style>`;

@@ -19,7 +19,7 @@ import { BORDERS, CONTENT_WIDTH, type ParagraphStyle } from './styles';
 const GAP_WIDTH = 400;
 const LABEL_WIDTH = 1850;
 const VALUE_WIDTH = (CONTENT_WIDTH - GAP_WIDTH) / 2 - LABEL_WIDTH;
-const FIELD_MARGINS = { top: 55, bottom: 55, left: 0, right: 60 };
+const FIELD_MARGINS = { top: 70, bottom: 70, left: 0, right: 60 };
 const EMPTY_CELL: Cell = { children: [] };
 
 export type Cell = ITableCellOptions;
@@ -66,7 +66,7 @@ function createFieldCells(field: Field | undefined): Cell[] {
     {
       margins: FIELD_MARGINS,
       borders: { bottom: value === null ? BORDERS.writingLine : BORDERS.divider },
-      children: [createParagraph(value ?? '', 'Value', { spacing: { before: value === null ? 80 : 0 } })],
+      children: [createParagraph(value ?? '', 'Value')],
     },
   ];
 }

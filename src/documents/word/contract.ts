@@ -6,6 +6,7 @@ import type { ContractContent } from '../content/contractContent';
 import { type Field, type FieldGroup, splitFields } from '../content/fields';
 import type { Letterhead } from '../content/letterhead';
 import { createPrintableText } from '../content/printableText';
+import type { TermParagraph } from '../content/termParagraphs';
 import { type Cell, createFieldRows, createParagraph, createRuns, createSplitTable, createTable } from './blocks';
 import { BORDERS, CONTENT_WIDTH, createStyles, PAGE } from './styles';
 
@@ -46,9 +47,14 @@ function createAmountSection({ title, fields }: FieldGroup): Block[] {
   return [createParagraph(title, 'Heading1'), createTable(columnWidths, [fields.map(createAmountCell)])];
 }
 
+function createTerm({ clauseNumber, text }: TermParagraph, keepNext: boolean): Paragraph {
+  if (clauseNumber === null) return createParagraph(text, 'Term', { keepNext });
+  return createParagraph(`${clauseNumber}\t${text}`, 'Clause', { keepNext });
+}
+
 function createSignatureLine(label: string): Paragraph[] {
   return [
-    createParagraph('', 'Value', { spacing: { before: 300 }, border: { bottom: BORDERS.writingLine } }),
+    createParagraph('', 'Value', { spacing: { before: 400 }, border: { bottom: BORDERS.writingLine } }),
     createParagraph(label, 'Label', { spacing: { before: 40 } }),
   ];
 }
@@ -85,7 +91,7 @@ function createBody(content: ContractContent): Block[] {
     ...createAmountSection(content.amounts),
     ...createFieldSection(content.terms),
     // keepNext on the last paragraph stops the signatures from standing on a page alone.
-    ...paragraphs.map((text, index) => createParagraph(text, 'Term', { keepNext: index === paragraphs.length - 1 })),
+    ...paragraphs.map((paragraph, index) => createTerm(paragraph, index === paragraphs.length - 1)),
     ...createSignatureSection(content),
   ];
 }

@@ -23,7 +23,8 @@ export const BORDERS = {
   writingLine: { style: BorderStyle.SINGLE, size: 6, color: colors.inputBorder },
 } satisfies Record<string, IBorderOptions>;
 
-export type ParagraphStyle = 'Title' | 'Heading1' | 'Sender' | 'Label' | 'Value' | 'Amount' | 'Term' | 'Notice';
+export type ParagraphStyle =
+  'Title' | 'Heading1' | 'Sender' | 'Label' | 'Value' | 'Amount' | 'Term' | 'Clause' | 'Notice';
 
 export function createStyles(locale: string): IStylesOptions {
   const headingRun = { font: SERIF_FONT, bold: true, color: colors.primary };
@@ -42,6 +43,7 @@ export function createStyles(locale: string): IStylesOptions {
       { id: 'Value', name: 'Value' },
       { id: 'Amount', name: 'Amount', run: { size: 24, bold: true } },
       { id: 'Term', name: 'Term', paragraph: { spacing: { before: 100, line: 264 } } },
+      { id: 'Clause', name: 'Clause', basedOn: 'Term', paragraph: { indent: { left: 320, hanging: 320 } } },
       {
         id: 'Notice',
         name: 'Notice',
