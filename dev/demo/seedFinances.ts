@@ -23,8 +23,9 @@ const COUNTERPARTIES: Partial<Record<TransactionCategory, string>> = {
 
 const SINGLE_TRANSACTIONS: DemoTransaction[] = [
   [-3, 'vet', -18_650, 'Foal check and IgG test', 'Raven'],
-  [-5, 'other', -420_000, 'Transport to Pardubice', 'Amálka', 'CZK'],
+  [-4, 'studFee', 180_000, 'Two bookings', 'Maestro'],
   [-28, 'vet', -9_650, 'Pre-foaling booster', 'Bella'],
+  [-40, 'other', -420_000, 'Transport to Pardubice', 'Amálka', 'CZK'],
   [-94, 'vet', -64_000, 'Night call, twins', 'Gitana'],
   [-110, 'other', -1_250_000, 'Breed show entry and stabling', 'Sára', 'CZK'],
   [-146, 'studFee', -120_000, 'Comet', 'Hazel'],

@@ -28,6 +28,10 @@ test('year overview', async ({ app, t }) => {
   await app.pressControl('checkbox', t('finances:totals.byCategory'));
   await app.captureScreen('finances/categories', 3);
   await app.pressButton(t('finances:list.filterByHorse'));
+  await app.typeSearch('Cinnamon');
+  await app.pressControl('radio', 'Cinnamon');
+  await app.captureScreen('finances/horse-filter', 1);
+  await app.pressButton('Cinnamon');
   await app.typeSearch('Nutmeg');
   await app.pressControl('radio', 'Nutmeg');
   await app.captureScreen('finances/no-results');

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Stack';
+import { joinFacts } from '@/i18n/formatters';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { formatMoney, formatSignedMoney } from '@/i18n/moneyLabels';
 import type { CurrencyTotals } from '@/models/finances/totals';
@@ -13,8 +14,15 @@ import { RADIUS } from '@/theme/tokens';
 
 import { getTypeColor } from './MonthlyChart';
 
+interface BalanceCardProps {
+  totals: CurrencyTotals;
+  /** Names the horse by which `totals` are filtered. */
+  horseName?: string;
+  children?: ReactNode;
+}
+
 /** The balance, income and expenses of one currency. `children` appear below them. */
-export function BalanceCard({ totals, children }: { totals: CurrencyTotals; children?: ReactNode }): ReactElement {
+export function BalanceCard({ totals, horseName, children }: BalanceCardProps): ReactElement {
   const { currency, balance } = totals;
   const localization = useLocalization();
   const { t } = localization;
@@ -23,7 +31,7 @@ export function BalanceCard({ totals, children }: { totals: CurrencyTotals; chil
     <Card>
       <View accessible>
         <AppText variant="detail" color="secondaryText">
-          {t('finances:totals.balance', { currency })}
+          {joinFacts(horseName, t('finances:totals.balance', { currency }))}
         </AppText>
         <AppText variant={isCompact ? 'heading' : 'display'}>
           {formatSignedMoney(localization, balance, currency)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FractionBar } from '@/components/charts/FractionBar';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Stack';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -9,7 +9,6 @@ import { formatMoney } from '@/i18n/moneyLabels';
 import { groupItems } from '@/models/collections';
 import type { CategoryTotal, CurrencyTotals } from '@/models/finances/totals';
 import { useTheme } from '@/theme/ThemeProvider';
-import { RADIUS } from '@/theme/tokens';
 
 import { AmountLine } from './AmountLine';
 import { getTypeColor } from './MonthlyChart';
@@ -21,16 +20,13 @@ export function CategoryTotalsCard({ totals }: { totals: CurrencyTotals }): Reac
   const { colors } = useTheme();
 
   function renderCategory({ type, category, amount }: CategoryTotal): ReactElement {
-    const percentage = amount === 0 ? 0 : (100 * amount) / totals[type];
     return (
       <Column key={category} gap="xs">
         <AmountLine
           label={t(`finances:categories.${category}`)}
           amountText={formatMoney(localization, amount, totals.currency)}
         />
-        <View style={[styles.bar, { backgroundColor: colors.card }]}>
-          <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: getTypeColor(colors, type) }]} />
-        </View>
+        <FractionBar fraction={amount === 0 ? 0 : amount / totals[type]} color={getTypeColor(colors, type)} />
       </Column>
     );
   }
@@ -50,7 +46,3 @@ export function CategoryTotalsCard({ totals }: { totals: CurrencyTotals }): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: RADIUS.pill },
-});

@@ -63,7 +63,15 @@ export function FinancesScreen(): ReactElement {
             <>
               <TransactionList
                 transactions={transactions}
-                header={<YearSummary totals={totals} filterHorse={filterHorse} onFilterChange={setFilterHorseId} />}
+                header={
+                  <YearSummary
+                    year={year}
+                    totals={totals}
+                    filterHorse={filterHorse}
+                    onFilterChange={setFilterHorseId}
+                    onYearChange={setYear}
+                  />
+                }
                 emptyState={noResults}
               />
               <FloatingAddButton {...addAction} />

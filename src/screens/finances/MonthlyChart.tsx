@@ -9,6 +9,7 @@ import { formatMoney } from '@/i18n/moneyLabels';
 import { calculateChartScale } from '@/models/chartScale';
 import { addCalendarMonths } from '@/models/dates';
 import { convertToMajorUnits } from '@/models/finances/money';
+import { listChartMonths } from '@/models/finances/previousYear';
 import type { CurrencyTotals } from '@/models/finances/totals';
 import { TRANSACTION_TYPES, type TransactionType } from '@/models/finances/transaction';
 import type { Palette } from '@/theme/palette';
@@ -25,6 +26,8 @@ const BAR_GAP = 1;
 const MIN_BAR_HEIGHT = 2;
 const MIN_AXIS_SPAN = 10;
 const COMPACT_MONTH_INDEXES = [0, 4, 8];
+/** The alpha channel, in hexadecimal, of a bar of the previous year. */
+const PREVIOUS_YEAR_ALPHA = '59';
 
 export function getTypeColor(colors: Palette, type: TransactionType): string {
   return type === 'income' ? colors.primary : colors.ochre;
@@ -46,15 +49,25 @@ function describeMonths(localization: Localization, { months, currency }: Curren
   return sentences.join(' ');
 }
 
+interface MonthlyChartProps {
+  totals: CurrencyTotals;
+  /** The previous year in the same currency. It fills the months that `totals` has not reached. */
+  previousTotals?: CurrencyTotals;
+}
+
 /** Draws each month's income on the left and its expenses on the right. */
-export function MonthlyChart({ totals }: { totals: CurrencyTotals }): ReactElement {
-  const { months, currency } = totals;
+export function MonthlyChart({ totals, previousTotals }: MonthlyChartProps): ReactElement {
   const localization = useLocalization();
   const { colors, isCompact, textScale } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
 
+  const months = listChartMonths(totals, previousTotals, localization.today);
   const bars = months.flatMap((month) =>
-    TRANSACTION_TYPES.map((type) => ({ type, value: convertToMajorUnits(month[type], currency) })),
+    TRANSACTION_TYPES.map((type) => ({
+      type,
+      value: convertToMajorUnits(month[type], totals.currency),
+      color: getTypeColor(colors, type) + (month.isPreviousYear ? PREVIOUS_YEAR_ALPHA : ''),
+    })),
   );
   const scale = calculateChartScale([0, ...bars.map((bar) => bar.value)], MIN_AXIS_SPAN);
   const plotHeight = PLOT_HEIGHT * textScale;
@@ -62,9 +75,9 @@ export function MonthlyChart({ totals }: { totals: CurrencyTotals }): ReactEleme
   const monthWidth = plotWidth / months.length;
   const barWidth = monthWidth * BAR_WIDTH_RATIO;
   const monthGap = monthWidth - 2 * barWidth - BAR_GAP;
-  const barData = bars.map(({ type, value }) => ({
+  const barData = bars.map(({ type, value, color }) => ({
     value: value === 0 ? 0 : Math.max(value, (scale.max * MIN_BAR_HEIGHT) / plotHeight),
-    frontColor: getTypeColor(colors, type),
+    frontColor: color,
     spacing: type === 'income' ? BAR_GAP : monthGap,
   }));
   const labelledMonthIndexes = isCompact ? COMPACT_MONTH_INDEXES : [...months.keys()];

@@ -1,53 +1,76 @@
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/controls/Chip';
-import { Card } from '@/components/layout/Card';
 import { Column, Row } from '@/components/layout/Stack';
+import { usePreviousYearTotals } from '@/hooks/previousYearTotals';
 import { useSettings } from '@/hooks/settings';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { formatSignedMoney } from '@/i18n/moneyLabels';
+import { getYear } from '@/models/dates';
 import type { CurrencyTotals } from '@/models/finances/totals';
 import { listLinkableHorses } from '@/models/finances/transaction';
 import type { HorseSummary } from '@/models/horses/horse';
 import { HorsePickerSheet } from '@/screens/horses/HorsePickerSheet';
 
-import { AmountLine } from './AmountLine';
 import { BalanceCard } from './BalanceCard';
+import { BalanceLink } from './BalanceLink';
 import { CategoryTotalsCard } from './CategoryTotalsCard';
 import { MonthlyChart } from './MonthlyChart';
 
 interface YearSummaryProps {
+  year: number;
   totals: readonly CurrencyTotals[];
   filterHorse: HorseSummary | null;
   onFilterChange: (horseId: string | null) => void;
+  onYearChange: (year: number) => void;
+}
+
+function findMainTotals(totals: readonly CurrencyTotals[], preferredCurrency: string): CurrencyTotals | undefined {
+  return totals.find(({ currency }) => currency === preferredCurrency) ?? totals[0];
 }
 
 /** Shows one currency in full and the others as one line each, which a tap brings to the top. */
-export function YearSummary({ totals, filterHorse, onFilterChange }: YearSummaryProps): ReactElement {
-  const localization = useLocalization();
-  const { t } = localization;
+export function YearSummary(props: YearSummaryProps): ReactElement {
+  const { year, totals, filterHorse, onFilterChange, onYearChange } = props;
+  const { t, today } = useLocalization();
   const { defaultCurrency } = useSettings();
   const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
   const [areCategoriesVisible, setAreCategoriesVisible] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const mainTotals = totals.find(({ currency }) => currency === (selectedCurrency ?? defaultCurrency)) ?? totals[0];
+  const mainTotals = findMainTotals(totals, selectedCurrency ?? defaultCurrency);
   const otherTotals = totals.filter((currencyTotals) => currencyTotals !== mainTotals);
+  const previousYear = getYear(today) - 1;
+  const previousYearTotals = usePreviousYearTotals({ year, horseId: filterHorse?.id }, today);
+  const previousTotals = findMainTotals(previousYearTotals, mainTotals?.currency ?? defaultCurrency);
+  const comparableTotals = previousTotals?.currency === mainTotals?.currency ? previousTotals : undefined;
 
   return (
     <Column>
       {mainTotals && (
-        <BalanceCard totals={mainTotals}>
-          <MonthlyChart totals={mainTotals} />
+        <BalanceCard totals={mainTotals} horseName={filterHorse?.name}>
+          <MonthlyChart totals={mainTotals} previousTotals={comparableTotals} />
+          {comparableTotals && (
+            <AppText variant="caption" color="secondaryText">
+              {t('finances:totals.previousYearBars')}
+            </AppText>
+          )}
         </BalanceCard>
       )}
-      {otherTotals.map(({ currency, balance }) => (
-        <Card key={currency} onPress={() => setSelectedCurrency(currency)}>
-          <AmountLine
-            label={t('finances:totals.balance', { currency })}
-            amountText={formatSignedMoney(localization, balance, currency)}
-          />
-        </Card>
+      {otherTotals.map((currencyTotals) => (
+        <BalanceLink
+          key={currencyTotals.currency}
+          label={t('finances:totals.balance', { currency: currencyTotals.currency })}
+          totals={currencyTotals}
+          onPress={() => setSelectedCurrency(currencyTotals.currency)}
+        />
       ))}
+      {previousTotals && (
+        <BalanceLink
+          label={t('finances:totals.previousYear', { year: previousYear })}
+          totals={previousTotals}
+          onPress={() => onYearChange(previousYear)}
+        />
+      )}
       {(mainTotals ?? filterHorse) && (
         <Row>
           <Chip

@@ -66,6 +66,16 @@ it('switches to the year of a transaction saved with an earlier date', async () 
   expect(screen.getByRole('button', { name: 'Vet, −€93.50, 19 Dec' })).toBeOnTheScreen();
 });
 
+it('opens the previous year from its balance in January', async () => {
+  const { services, database } = await createTestDevice();
+  await insertTransaction(database, { date: '2025-12-19', amount: 9350 });
+  await openFinances(services);
+
+  await pressButton('Last year (2025): −€93.50');
+
+  expect(screen.getByRole('button', { name: 'Vet, −€93.50, 19 Dec' })).toBeOnTheScreen();
+});
+
 it('changes nothing when a payment is opened and saved', async () => {
   const { services, database, reservation } = await createReservedFoalDevice();
   await insertDeposit(database, reservation, { amount: 1234, currency: 'KWD' });
