@@ -21,6 +21,10 @@ test('waiting list', async ({ app, t }) => {
   await app.launchScenario('demo');
   await app.pressControl('tab', t('common:tabs.waitingList'));
   await app.captureScreen('sales/waiting-list', 2);
+  await app.pressButton(matchPrefix('Sample Buyer A,'));
+  await app.pressButton(t('sales:entry.editTitle'));
+  await app.captureScreen('sales/entry-editor', 2);
+  await app.pressButton(t('common:actions.close'));
   await app.pressButton(matchPrefix('Sample Buyer B,'));
   await app.captureScreen('sales/entry-menu', 1);
   await app.pressButton(t('sales:waitingList.reserve'));
@@ -34,6 +38,13 @@ test('waiting list', async ({ app, t }) => {
   await app.captureScreen('sales/contracts', 2);
   await app.pressButton(/Sample Buyer A/);
   await app.captureScreen('sales/contract-cancelled', 1);
+});
+
+test('waiting list that fails to load', async ({ app, t }) => {
+  await app.launchScenario('demo');
+  await app.setDatabaseFault('failingReads');
+  await app.pressControl('tab', t('common:tabs.waitingList'));
+  await app.captureScreen('sales/waiting-list-failed');
 });
 
 test('contracts', async ({ app, t }) => {

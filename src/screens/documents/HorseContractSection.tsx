@@ -22,7 +22,7 @@ export function HorseContractSection({ horse, contracts }: HorseContractSectionP
 
   const addAction = {
     label: t('sales:list.add'),
-    onPress: (): void => navigation.push('ContractEditor', { horseId: horse.id }),
+    onPress: (): void => navigation.navigate('ContractEditor', { horseId: horse.id }),
   };
   return (
     <Section title={t('sales:list.title')} action={isOwnHorse ? addAction : undefined}>

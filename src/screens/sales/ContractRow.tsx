@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/lists/ListRow';
-import { joinFacts } from '@/i18n/formatters';
+import { useFormatFacts } from '@/components/lists/useFormatFacts';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { formatMoney } from '@/i18n/moneyLabels';
 import type { ContractType } from '@/models/sales/contract';
@@ -48,11 +48,12 @@ export function ContractRow({ contract, showsHorse = false }: ContractRowProps):
   const { id: contractId, type } = contract;
   const { t, formatDate } = useLocalization();
   const navigation = useStackNavigation();
+  const formatFacts = useFormatFacts();
   return (
     <ListRow
       tile={{ icon: TYPE_ICONS[type], tone: STATUS_TONES[getContractStatus(contract)] }}
-      title={showsHorse ? joinFacts(contract.horseName, t(`sales:types.${type}`)) : t(`sales:titles.${type}`)}
-      subtitle={joinFacts(contract.buyerName, formatDate(contract.signedDate))}
+      title={showsHorse ? formatFacts(contract.horseName, t(`sales:types.${type}`)) : t(`sales:titles.${type}`)}
+      subtitle={formatFacts(contract.buyerName, formatDate(contract.signedDate))}
       onPress={() => navigation.navigate('ContractDetail', { contractId })}
     >
       <ContractStatusBadge contract={contract} />

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { type MenuItem, useShowMenu } from '@/components/overlays/MenuProvider';
+import { formatContactLines } from '@/documents/content/contactLines';
 import type { Translate } from '@/i18n/createI18n';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { WaitingListItem } from '@/models/sales/waitingEntry';
@@ -96,7 +97,7 @@ export function WaitingEntryCard(props: WaitingEntryCardProps): ReactElement {
         onPress={() =>
           showMenu({
             title: personName,
-            message: contact ?? undefined,
+            message: formatContactLines(contact) ?? undefined,
             items: [...entryItems, ...contactItems, ...moveItems],
           })
         }

@@ -10,6 +10,8 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import { type WaitingEntry, waitingEntryInputSchema } from '@/models/sales/waitingEntry';
 import type { RouteProps } from '@/screens/routes';
 
+import { ContactField } from './ContactField';
+
 function WaitingEntryForm({ entry }: { entry: WaitingEntry | null }): ReactElement {
   const { t, today } = useLocalization();
   const { saveWaitingEntry, deleteWaitingEntry } = useSalesCommands();
@@ -33,13 +35,7 @@ function WaitingEntryForm({ entry }: { entry: WaitingEntry | null }): ReactEleme
         label={t('sales:entry.personName')}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="contact"
-        label={t('sales:entry.contact')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <ContactField control={control} name="contact" />
       <TextField
         multiline
         control={control}

@@ -22,7 +22,7 @@ export function WaitingListScreen(): ReactElement {
   };
   return (
     <TabScreen
-      title={t('common:tabs.waitingList')}
+      title={t('sales:waitingList.title')}
       actions={
         <Chip icon="file-sign" label={t('sales:list.title')} onPress={() => navigation.navigate('ContractList')} />
       }

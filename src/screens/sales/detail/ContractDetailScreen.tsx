@@ -9,6 +9,7 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import { type ContractDetail, isActiveContract } from '@/models/sales/sale';
 import { ContractExportBar } from '@/screens/documents/ContractExportBar';
 import { type RouteProps, useStackNavigation } from '@/screens/routes';
+import { useTheme } from '@/theme/ThemeProvider';
 
 import { useContactItems } from '../useContactItems';
 import { useSaleActions } from '../useSaleActions';
@@ -46,10 +47,14 @@ function ContractMenu({ contract }: { contract: ContractDetail }): ReactElement 
 
 export function ContractDetailScreen({ route }: RouteProps<'ContractDetail'>): ReactElement {
   const { t } = useLocalization();
+  const { isCompact } = useTheme();
   return (
     <QueryScreen query={useContractDetail(route.params.contractId)}>
       {(contract) => (
-        <StackScreen title={t(`sales:titles.${contract.type}`)} actions={<ContractMenu contract={contract} />}>
+        <StackScreen
+          title={isCompact ? t(`sales:types.${contract.type}`) : t(`sales:titles.${contract.type}`)}
+          actions={<ContractMenu contract={contract} />}
+        >
           <ScrollContent>
             <ContractSummaryCard contract={contract} />
             <NextStepCard contract={contract} />

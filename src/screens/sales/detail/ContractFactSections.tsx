@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
 import { type Fact, FactList } from '@/components/lists/FactList';
 import { useShowMenu } from '@/components/overlays/MenuProvider';
+import { formatContactLines } from '@/documents/content/contactLines';
 import { listIdentityFields } from '@/documents/content/horseFields';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import type { Localization } from '@/i18n/localization';
@@ -23,8 +24,8 @@ function useBuyerFact({ buyerName, buyerAddress, buyerContact }: Contract): Fact
   const items = useContactItems(buyerName, buyerContact);
   return {
     label: t('sales:groups.buyer'),
-    // The zero-width space lets a long mail address wrap at its "@".
-    value: joinLines(buyerName, buyerAddress, buyerContact).replaceAll('@', '\u200b@'),
+    // The zero-width space lets a mail address that is wider than its line wrap at its "@".
+    value: joinLines(buyerName, buyerAddress, formatContactLines(buyerContact)).replaceAll('@', '\u200b@'),
     onPress: items.length === 0 ? undefined : () => showMenu({ title: buyerName, items }),
   };
 }
@@ -34,7 +35,7 @@ function listSellerFacts({ t }: Localization, contract: Contract): Fact[] {
   return [
     {
       label: t('sales:groups.seller'),
-      value: joinLines(sellerStableName, sellerOwnerName, sellerAddress, sellerContact),
+      value: joinLines(sellerStableName, sellerOwnerName, sellerAddress, formatContactLines(sellerContact)),
     },
     { label: t('sales:detail.taxNumber'), value: contract.sellerTaxNumber },
     { label: t('sales:detail.bankAccount'), value: contract.sellerBankAccount },
@@ -63,7 +64,7 @@ export function ContractFactSections({ contract }: { contract: Contract }): Reac
   const nameFact: Fact = {
     label: t('horses:fields.name'),
     value: contract.horseName,
-    onPress: horseId === null ? undefined : () => navigation.push('HorseDetail', { horseId }),
+    onPress: horseId === null ? undefined : () => navigation.navigate('HorseDetail', { horseId }),
   };
   return (
     <>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FractionBar } from '@/components/charts/FractionBar';
 import { HorseAvatar } from '@/components/HorseAvatar';
 import { Card } from '@/components/layout/Card';
 import { useLinkedHorse } from '@/hooks/horses';
@@ -25,6 +26,8 @@ export function ContractSummaryCard({ contract }: { contract: ContractDetail }):
   const { t } = localization;
   const { colors, isCompact } = useTheme();
   const horse = useLinkedHorse(contract.horseId) ?? { colour: contract.horseColour, thumbnailPath: null };
+  const isActive = isActiveContract(contract);
+  const paidAmount = calculatePaidAmount(contract);
   const balance = calculateBalance(contract);
   const formatAmount = (amount: number): string => formatMoney(localization, amount, contract.currency);
   return (
@@ -44,8 +47,9 @@ export function ContractSummaryCard({ contract }: { contract: ContractDetail }):
         {contract.deposit !== null && (
           <AmountLine label={t('sales:detail.agreedDeposit')} amountText={formatAmount(contract.deposit)} />
         )}
-        <AmountLine label={t('sales:detail.paid')} amountText={formatAmount(calculatePaidAmount(contract))} />
-        {isActiveContract(contract) && (
+        <AmountLine label={t('sales:detail.paid')} amountText={formatAmount(paidAmount)} />
+        {isActive && contract.price > 0 && <FractionBar fraction={paidAmount / contract.price} />}
+        {isActive && (
           <AmountLine
             isTotal
             label={balance < 0 ? t('sales:detail.overpaid') : t('sales:detail.balance')}

@@ -18,6 +18,8 @@ export function NextStepCard({ contract }: { contract: ContractDetail }): ReactE
   const [nextStep, laterStep] = listSaleSteps(contract);
 
   function startStep(step: SaleStep): void {
+    // A double tap would push the purchase contract twice.
+    if (!navigation.isFocused()) return;
     switch (step.kind) {
       case 'writePurchase':
         return navigation.navigate('ContractEditor', { horseId: step.horseId });

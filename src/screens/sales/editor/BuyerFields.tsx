@@ -10,6 +10,8 @@ import { useHorseSale, useWaitingList } from '@/hooks/sales';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { type ContractInput, EMPTY_BUYER, getEntryBuyer, getInheritedValues } from '@/models/sales/contract';
 
+import { ContactField } from '../ContactField';
+
 interface BuyerFieldsProps {
   form: UseFormReturn<ContractInput>;
   /** Only a new contract can take its buyer from the waiting list or from a reservation. */
@@ -75,13 +77,7 @@ export function BuyerFields({ form, isNew }: BuyerFieldsProps): ReactElement {
         warning={hasOtherName && t('sales:editor.otherBuyerName', { buyer: reservation.buyerName })}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="buyerContact"
-        label={t('sales:entry.contact')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <ContactField control={control} name="buyerContact" />
       <TextField
         multiline
         control={control}
