@@ -11,10 +11,14 @@ async function configureExternalStore(
   await page.evaluate((values) => void Object.assign(externalBackupStore, values), changes);
 }
 
+// Without a readable database, the app starts in the language of the device.
+test.use({ locale: ({ language }, provide) => provide(language === 'de' ? 'de-DE' : 'en-GB') });
+
 test('backing up and restoring', async ({ app, page, t }) => {
   await app.launchScenario('demo');
   await openBackupScreen(app, t);
   await app.pressControl('radio', t('backup:automatic.off'));
+  await page.getByText(t('backup:status.unprotectedTitle')).scrollIntoViewIfNeeded();
   await app.captureScreen('backup/empty');
   await app.pressButton(t('backup:actions.chooseDirectory'));
   await page.getByText(t('backup:status.protectedTitle')).waitFor();

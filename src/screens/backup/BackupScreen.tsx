@@ -72,7 +72,7 @@ export function BackupScreen(): ReactElement {
                   onPress={saveActions.shareBackup}
                 />
                 <ListRow
-                  tile={{ icon: 'tray-arrow-down', tone: 'accent' }}
+                  tile={{ icon: 'tray-arrow-down', tone: 'info' }}
                   title={t('backup:transfer.import')}
                   subtitle={t('backup:transfer.importHint')}
                   onPress={restorePickedFile}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FractionBar } from '@/components/charts/FractionBar';
 import { Button } from '@/components/controls/Button';
 import type { IconName } from '@/components/Icon';
 import { SafeScreen } from '@/components/layout/Screen';
@@ -11,7 +12,7 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { BackupPhase } from '@/models/backup/restoreSummary';
 import { useTheme } from '@/theme/ThemeProvider';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
 import { RestoreConfirmation } from './RestoreConfirmation';
 import { isStepCancellable, type TaskStep } from './useBackupTask';
@@ -38,9 +39,7 @@ function ProgressBar({ label, fraction }: { label: string; fraction: number }): 
       aria-valuenow={percentage}
       style={styles.progress}
     >
-      <View style={[styles.track, { backgroundColor: colors.divider }]}>
-        <View style={[styles.track, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
-      </View>
+      <FractionBar fraction={fraction} />
       <Row justify="center">
         <ActivityIndicator color={colors.primary} />
         <AppText variant="labelStrong" color="secondaryText">
@@ -72,5 +71,4 @@ export function BackupTaskView({ step, onCancel }: { step: TaskStep; onCancel: (
 
 const styles = StyleSheet.create({
   progress: { gap: SPACING.md, paddingVertical: SPACING.sm },
-  track: { height: 10, borderRadius: RADIUS.pill },
 });

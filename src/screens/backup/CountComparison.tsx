@@ -13,32 +13,39 @@ const COLUMN_WIDTH = 70;
 
 interface CountRowProps {
   label: string;
+  hint?: string;
   currentCount: number | undefined;
   backupCount: number;
 }
 
 interface TableRowProps {
   label?: string;
+  hint?: string;
   accessibilityLabel?: string;
   currentCell: ReactElement | false;
   backupCell: ReactElement;
 }
 
-function TableRow({ label, accessibilityLabel, currentCell, backupCell }: TableRowProps): ReactElement {
+function TableRow({ label, hint, accessibilityLabel, currentCell, backupCell }: TableRowProps): ReactElement {
   const { isCompact, textScale } = useTheme();
   const cellStyle = [styles.cell, isCompact ? styles.halfWidth : { width: COLUMN_WIDTH * textScale }];
   return (
-    <View accessible aria-label={accessibilityLabel} style={styles.row}>
+    <View accessible aria-label={accessibilityLabel} accessibilityHint={hint} style={styles.row}>
       <View style={isCompact ? styles.fullWidth : styles.expanded}>
         {label !== undefined && <AppText>{label}</AppText>}
       </View>
       {currentCell && <View style={cellStyle}>{currentCell}</View>}
       <View style={cellStyle}>{backupCell}</View>
+      {hint !== undefined && (
+        <AppText variant="detail" color="secondaryText" style={styles.fullWidth}>
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }
 
-function CountRow({ label, currentCount, backupCount }: CountRowProps): ReactElement {
+function CountRow({ label, hint, currentCount, backupCount }: CountRowProps): ReactElement {
   const { t, formatNumber } = useLocalization();
   const hasCurrentCount = currentCount !== undefined;
   const values = { label, current: formatNumber(currentCount ?? 0), backup: formatNumber(backupCount) };
@@ -46,6 +53,7 @@ function CountRow({ label, currentCount, backupCount }: CountRowProps): ReactEle
   return (
     <TableRow
       label={label}
+      hint={hint}
       accessibilityLabel={
         hasCurrentCount ? t('backup:preview.comparison', values) : t('backup:preview.backupOnly', values)
       }
@@ -86,6 +94,7 @@ export function CountComparison({ summary }: { summary: RestoreSummary }): React
         <CountRow
           key={category}
           label={t(`backup:preview.counts.${category}`)}
+          hint={category === 'horses' ? t('backup:preview.horsesHint') : undefined}
           currentCount={currentCounts?.[category]}
           backupCount={backupCounts[category]}
         />
