@@ -35,9 +35,11 @@ export function FileCard({ preview, fileName, isOpening, onChooseFile, onChange 
         {!isCompact && <IconTile icon="file-table-outline" tone="success" />}
         <View style={styles.texts}>
           <AppText variant="subheading">{fileName}</AppText>
-          <AppText variant="detail" color="secondaryText">
-            {t('importer:file.rowCount', { count: rows.length })}
-          </AppText>
+          {hasReadableRows(preview) && (
+            <AppText variant="detail" color="secondaryText">
+              {t('importer:file.rowCount', { count: rows.length })}
+            </AppText>
+          )}
         </View>
       </View>
       {hasReadableRows(preview) && (

@@ -61,7 +61,8 @@ describe('HorseImportScreen', () => {
   it('blocks the import while questions are open', async () => {
     await openPreview(readFixture('stud-list.csv'));
 
-    expect(screen.getByRole('button', { name: 'Answer 2 questions first' })).toBeDisabled();
+    expect(screen.getByText('Answer 2 questions first')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Import \d+ horses$/ })).toBeNull();
   });
 
   it('imports with the chosen encoding', async () => {

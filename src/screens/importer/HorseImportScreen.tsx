@@ -30,10 +30,11 @@ export function HorseImportScreen(): ReactElement {
   }
 
   return (
-    <StackScreen title={t('importer:title')}>
+    <StackScreen title={t('importer:screenTitle')}>
       {step.name === 'start' && <ImportStart isOpening={isRunning} onChooseFile={() => startReview(pickSheet)} />}
       {step.name === 'review' && (
         <ImportReview
+          key={step.sheet.file.fileName}
           sheet={step.sheet}
           choices={step.choices}
           isOpening={isRunning}

@@ -14,6 +14,7 @@ import type { StoredIdentity } from '@/models/importer/importRow';
 
 import { ColumnsSection } from './ColumnsSection';
 import { FileCard } from './FileCard';
+import { ImportBlocker } from './ImportBlocker';
 import { QuestionsSection } from './QuestionsSection';
 import type { ChoicesProps } from './reviewProps';
 import { RowList } from './RowList';
@@ -60,13 +61,17 @@ function ReviewContent(props: ImportReviewProps & { storedHorses: StoredIdentity
         {preview.isHeaderRecognised && columnsSection}
       </RowList>
       <BottomBar>
-        <Button
-          isExpanded
-          label={blocker ?? t('importer:confirm', { count: preview.horses.length })}
-          isDisabled={blocker !== null || isOpening}
-          isBusy={isRunning}
-          onPress={() => runAction(async () => onImported(await importHorses({ fileName, horses: preview.horses })))}
-        />
+        {blocker === null ? (
+          <Button
+            isExpanded
+            label={t('importer:confirm', { count: preview.horses.length })}
+            isDisabled={isOpening}
+            isBusy={isRunning}
+            onPress={() => runAction(async () => onImported(await importHorses({ fileName, horses: preview.horses })))}
+          />
+        ) : (
+          <ImportBlocker reason={blocker} />
+        )}
       </BottomBar>
     </>
   );

@@ -6,9 +6,9 @@ import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import { ListCard } from '@/components/lists/ListCard';
 import { ListRow } from '@/components/lists/ListRow';
+import { useFormatFacts } from '@/components/lists/useFormatFacts';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useLastImport } from '@/hooks/importer';
-import { joinFacts } from '@/i18n/formatters';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 
 import { ExampleSheet } from './ExampleSheet';
@@ -22,6 +22,7 @@ export function ImportStart({
   onChooseFile: () => void;
 }): ReactElement {
   const { t, formatDateTime } = useLocalization();
+  const formatFacts = useFormatFacts();
   const { data: receipt } = useLastImport();
   return (
     <>
@@ -32,7 +33,7 @@ export function ImportStart({
               <ListRow
                 tile={{ icon: 'history', tone: 'success' }}
                 title={t('importer:result.title', { count: receipt.horseIds.length })}
-                subtitle={joinFacts(receipt.fileName, formatDateTime(receipt.importedAt))}
+                subtitle={formatFacts(receipt.fileName, formatDateTime(receipt.importedAt))}
               />
               <UndoImportButton receipt={receipt} />
             </ListCard>

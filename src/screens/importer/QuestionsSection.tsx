@@ -9,7 +9,7 @@ import { FieldFrame } from '@/components/form/Field';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { Column, Row } from '@/components/layout/Stack';
-import { joinFacts } from '@/i18n/formatters';
+import { useFormatFacts } from '@/components/lists/useFormatFacts';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { SEXES } from '@/models/horses/horse';
 import { type Encoding, ENCODINGS } from '@/models/importer/importPreview';
@@ -53,6 +53,7 @@ export function QuestionsSection(
   const { preview, choices, onChange, onChooseEncoding } = props;
   const { encoding, dateOrder, sexTerms, missingSex } = preview.questions;
   const { t, formatDate } = useLocalization();
+  const formatFacts = useFormatFacts();
   if (!encoding && !dateOrder && !missingSex && sexTerms.length === 0) return null;
 
   const sexOptions = createOptions(SEXES, (sex) => t(`horses:sex.${sex}`));
@@ -83,7 +84,7 @@ export function QuestionsSection(
             label={t('horses:fields.birthDate')}
             options={dateOrder.options.map(({ order, date }) => ({
               value: order,
-              label: joinFacts(t(`importer:dateOrders.${order}`), date && formatDate(date)),
+              label: formatFacts(t(`importer:dateOrders.${order}`), date && formatDate(date)),
             }))}
             value={dateOrder.answer}
             onChange={(order) => onChange({ ...choices, dateOrder: order })}

@@ -56,7 +56,7 @@ function PreviewRow({ row, onPress }: { row: ImportRow; onPress: () => void }): 
       <RowFlags row={row} />
       {!row.isIncluded && (
         <Row>
-          <Badge label={t('importer:rows.skipped')} tone={STATUS_ICONS.skipped.tone} />
+          <Badge label={t('importer:rows.skippedBadge')} tone={STATUS_ICONS.skipped.tone} />
         </Row>
       )}
     </ListRow>
