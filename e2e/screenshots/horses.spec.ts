@@ -55,6 +55,7 @@ test('loading and failing', async ({ app, t }) => {
   await app.captureScreen('horses/detail-failed');
   await app.setDatabaseFault(null);
   await app.pressButton(t('common:actions.retry'));
+  await app.captureScreen('horses/profile-sparse', 2);
   await app.pressControl('tab', t('horses:sections.offspring'));
   await app.captureScreen('horses/offspring-empty');
 });

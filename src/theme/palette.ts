@@ -13,6 +13,8 @@ export interface Palette {
   text: string;
   secondaryText: string;
   divider: string;
+  /** The outline of buttons and chips, which must stay visible on a raised card of the same fill. */
+  controlBorder: string;
   inputBorder: string;
   primary: string;
   onPrimary: string;
@@ -29,6 +31,7 @@ export const LIGHT_PALETTE: Palette = {
   text: '#3A2B20',
   secondaryText: '#6B5C50',
   divider: '#E2D8C5',
+  controlBorder: '#C6B79D',
   inputBorder: '#8F7F6C',
   primary: '#3F6B4A',
   onPrimary: '#FFFFFF',
@@ -52,6 +55,7 @@ export const DARK_PALETTE: Palette = {
   text: '#F2E9DC',
   secondaryText: '#BBAD9C',
   divider: '#40362C',
+  controlBorder: '#75675A',
   inputBorder: '#85766A',
   primary: '#A3C9A6',
   onPrimary: '#14261A',

@@ -19,6 +19,7 @@ type ButtonVariant = 'primary' | 'tonal' | 'outline' | 'text' | 'destructive';
 interface ButtonProps extends Action {
   variant?: ButtonVariant;
   size?: 'small' | 'medium' | 'large';
+  /** Decorative; a compact layout gives its width to the label. */
   icon?: IconName;
   /** Replaces `label` for screen readers where several buttons share one label. */
   accessibilityLabel?: string;
@@ -39,13 +40,14 @@ const CONTENT_COLORS: Record<ButtonVariant, ContentColor> = {
 function getSurfaceStyle(colors: Palette, variant: ButtonVariant): ViewStyle | null {
   if (variant === 'primary') return { backgroundColor: colors.primary };
   if (variant === 'tonal') return { backgroundColor: colors.tones.success.background };
-  if (variant === 'outline') return { backgroundColor: colors.raisedCard, borderColor: colors.divider, borderWidth: 1 };
+  if (variant === 'outline')
+    return { backgroundColor: colors.raisedCard, borderColor: colors.controlBorder, borderWidth: 1 };
   return null;
 }
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'primary', size = 'medium', icon, isBusy = false, isDisabled = false } = props;
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -56,8 +58,8 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, styles[size], getSurfaceStyle(colors, variant), props.isExpanded && styles.expanded]}
     >
       {isBusy && <ActivityIndicator color={getContentColor(colors, color)} />}
-      {!isBusy && icon && <Icon name={icon} size={size === 'small' ? 18 : 22} color={color} />}
-      <AppText variant={size === 'small' ? 'labelStrong' : 'bodyStrong'} color={color} align="center">
+      {!isBusy && !isCompact && icon && <Icon name={icon} size={size === 'small' ? 18 : 22} color={color} />}
+      <AppText variant={size === 'small' || isCompact ? 'labelStrong' : 'bodyStrong'} color={color} align="center">
         {label}
       </AppText>
     </Touchable>

@@ -23,7 +23,7 @@ export function getChipStyle(colors: Palette, isSelected: boolean): ViewStyle {
   return {
     ...styles.chip,
     backgroundColor: isSelected ? colors.primary : colors.raisedCard,
-    borderColor: isSelected ? colors.primary : colors.divider,
+    borderColor: isSelected ? colors.primary : colors.controlBorder,
   };
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { type FieldValues, type Path, type UseFormReturn, useFormState } from 'react-hook-form';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { DomainError } from '@/models/DomainError';
 import { Button } from '../controls/Button';
 import { BottomBar } from '../layout/BottomBar';
 import { StackScreen } from '../layout/Screen';
-import { useShowToast } from '../overlays/ToastProvider';
+import { useHideToast, useShowToast } from '../overlays/ToastProvider';
 import { useAction } from '../overlays/useAction';
 import { useDialogs } from '../overlays/useDialogs';
 import { FormContent } from './FormContent';
@@ -33,6 +33,8 @@ interface EditorScreenProps<Values extends FieldValues, Result> {
   deleteMessage?: string;
   /** Must leave the editor. The default goes back. */
   onDeleted?: () => void;
+  /** Keeps the previous screen's toast, which an editor otherwise hides when it opens. */
+  keepsToast?: boolean;
   children: ReactNode;
 }
 
@@ -49,6 +51,7 @@ export function EditorScreen<Values extends FieldValues, Result>(
   const { form, confirmSave, onSave, onSaved = goBack, secondarySave, onDelete, onDeleted = goBack } = props;
   const insets = useSafeAreaInsets();
   const showToast = useShowToast();
+  const hideToast = useHideToast();
   const { requestConfirmation } = useDialogs();
   const { runAction, isRunning } = useAction();
   const { isDirty } = useFormState({ control: form.control });
@@ -56,18 +59,23 @@ export function EditorScreen<Values extends FieldValues, Result>(
   // The buttons stay on screen during the closing transition.
   const [isClosing, setIsClosing] = useState(false);
 
-  function beginClosing(toastMessage: string): void {
+  useEffect(() => {
+    if (!props.keepsToast) hideToast();
+  }, [hideToast, props.keepsToast]);
+
+  function closeEditor(toastMessage: string, leaveEditor: () => void): void {
     setIsClosing(true);
     disableDiscardGuard();
     showToast(toastMessage);
+    // Android's back button can close the editor during the write; navigating then would close a second screen.
+    if (navigation.isFocused()) leaveEditor();
   }
 
   async function saveValues(values: Values, leaveEditor: (result: Result) => void): Promise<void> {
     if (confirmSave && !(await confirmSave(values))) return;
     try {
       const result = await onSave(values);
-      beginClosing(t('common:form.saved'));
-      leaveEditor(result);
+      closeEditor(t('common:form.saved'), () => leaveEditor(result));
     } catch (error) {
       const field = error instanceof DomainError ? error.details.field : undefined;
       if (field === undefined || !(field in values)) throw error;
@@ -92,8 +100,7 @@ export function EditorScreen<Values extends FieldValues, Result>(
     });
     if (!isConfirmed) return;
     await onDelete?.();
-    beginClosing(t('common:form.deleted'));
-    onDeleted();
+    closeEditor(t('common:form.deleted'), onDeleted);
   }
 
   return (

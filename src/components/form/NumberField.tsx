@@ -12,7 +12,8 @@ import { Field, type FieldProps } from './Field';
 interface NumberFieldProps<Values extends FieldValues> extends FieldProps<Values, number | null> {
   /** The limits of the value's schema, which the error message names. */
   limits: NumberLimits;
-  unit?: string;
+  /** A function returns the plural form of the unit for a count. */
+  unit?: string | ((count: number) => string);
   isInteger?: boolean;
 }
 
@@ -32,9 +33,14 @@ export function NumberField<Values extends FieldValues>(props: NumberFieldProps<
     return value === null ? '' : formatNumber(value, { useGrouping: false, maximumFractionDigits: 10 });
   }
 
+  function getUnit(value: number | null = null): string {
+    if (typeof unit === 'string') return unit;
+    return unit(value === null || Number.isNaN(value) ? limits.max : value);
+  }
+
   function describeIssue(issueCode: string, value: number | null): string | undefined {
     if (issueCode === 'too_small' || issueCode === 'too_big') {
-      const max = `${formatNumber(limits.max)} ${unit}`.trim();
+      const max = `${formatNumber(limits.max)} ${getUnit(limits.max)}`.trim();
       return t('common:errors.numberOutOfRange', { min: formatNumber(limits.min), max });
     }
     if (issueCode !== 'invalid_type' || typeof value !== 'number') return undefined;
@@ -49,7 +55,7 @@ export function NumberField<Values extends FieldValues>(props: NumberFieldProps<
           inputMode={isInteger ? 'numeric' : 'decimal'}
           value={getText(value)}
           hasError={hasError}
-          trailing={<AppText color="secondaryText">{unit}</AppText>}
+          trailing={<AppText color="secondaryText">{getUnit(value)}</AppText>}
           onChangeText={(text) => {
             setTypedText(text);
             onChange(parseFieldText(text));

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +9,9 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../controls/IconButton';
 import { Row } from './Stack';
+import { useGoBack } from './useGoBack';
+
+const MAX_LARGE_TITLE_LENGTH = 11;
 
 interface ScreenProps {
   title: string;
@@ -21,6 +23,8 @@ interface ScreenProps {
 interface StackScreenProps extends ScreenProps {
   /** Shows a cross, as on an editor, instead of the back arrow. */
   hasCloseButton?: boolean;
+  /** Aligns the title to the left, and enlarges it where it fits on one line. */
+  hasProminentTitle?: boolean;
   backButtonSize?: number;
 }
 
@@ -49,9 +53,11 @@ export function TabScreen({ title, actions, children }: ScreenProps): ReactEleme
 
 /** A screen pushed onto the stack, with a back button. */
 export function StackScreen(props: StackScreenProps): ReactElement {
-  const { title, actions, hasCloseButton = false, backButtonSize = MIN_TOUCH_SIZE, children } = props;
+  const { title, actions, hasCloseButton, hasProminentTitle, backButtonSize = MIN_TOUCH_SIZE, children } = props;
   const { t } = useLocalization();
-  const navigation = useNavigation();
+  const { isCompact } = useTheme();
+  const goBack = useGoBack();
+  const isTitleLarge = hasProminentTitle && !isCompact && title.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <SafeScreen>
       <View style={styles.stackHeader}>
@@ -59,12 +65,12 @@ export function StackScreen(props: StackScreenProps): ReactElement {
           icon={hasCloseButton ? 'close' : 'chevron-left'}
           label={hasCloseButton ? t('common:actions.close') : t('common:actions.back')}
           size={backButtonSize}
-          onPress={() => navigation.goBack()}
+          onPress={goBack}
         />
         <AppText
           role={title ? 'heading' : undefined}
-          variant="subheading"
-          align="center"
+          variant={isTitleLarge ? 'title' : 'subheading'}
+          align={hasProminentTitle ? undefined : 'center'}
           numberOfLines={3}
           style={styles.stackTitle}
         >

@@ -1,32 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../controls/Touchable';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
+import { IconTile } from '../IconTile';
 import { ListCard } from './ListCard';
 
 export interface Fact {
+  /** Decorative; a compact layout gives its width to the text. */
+  icon?: IconName;
   label: string;
   value: string | null | undefined;
   onPress?: () => void;
 }
 
-function FactRow({ label, value, onPress }: Fact): ReactElement {
-  const texts = (
-    <View style={styles.texts}>
-      <AppText variant="detail" color="secondaryText">
-        {label}
-      </AppText>
-      <AppText selectable={!onPress}>{value}</AppText>
-    </View>
+function FactRow({ icon, label, value, onPress }: Fact): ReactElement {
+  const { isCompact } = useTheme();
+  const content = (
+    <>
+      {icon && !isCompact && <IconTile icon={icon} tone="neutral" />}
+      <View style={styles.texts}>
+        <AppText variant="detail" color="secondaryText">
+          {label}
+        </AppText>
+        <AppText selectable={!onPress}>{value}</AppText>
+      </View>
+    </>
   );
-  if (!onPress) return <View style={styles.row}>{texts}</View>;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      {texts}
+      {content}
       <Icon name="chevron-right" color="secondaryText" />
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme/tokens';
+import { LARGE_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { AppText, type ContentColor } from '../AppText';
 import type { Action } from '../controls/Button';
@@ -25,7 +25,7 @@ export function OptionRow({ label, detail, leading, color, isSelected, onPress }
       accessibilityHint={detail}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isSelected === undefined && styles.command]}
     >
       {leading}
       <View style={styles.texts}>
@@ -52,5 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: SPACING.sm,
   },
+  // Menus also open from the foaling screen.
+  command: { minHeight: LARGE_TOUCH_SIZE },
   texts: { flex: 1 },
 });

@@ -48,8 +48,9 @@ export function Sheet({ title, isTall = false, onClose, children }: SheetProps):
 }
 
 export function SheetMessage({ message }: { message: string }): ReactElement {
+  const { isCompact } = useTheme();
   return (
-    <AppText color="secondaryText" style={styles.message}>
+    <AppText variant={isCompact ? 'detail' : 'body'} color="secondaryText" style={styles.message}>
       {message}
     </AppText>
   );

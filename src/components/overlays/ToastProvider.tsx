@@ -22,7 +22,8 @@ interface Toast {
 }
 
 const [ToastContext, useShowToast] = createRequiredContext<(message: string, action?: Action) => void>('ToastContext');
-export { useShowToast };
+const [HideToastContext, useHideToast] = createRequiredContext<() => void>('HideToastContext');
+export { useHideToast, useShowToast };
 
 /** Shows a brief confirmation, optionally with an action such as Undo. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -30,6 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
   const showToast = useCallback((message: string, action?: Action) => setToast({ message, action }), []);
+  const hideToast = useCallback(() => setToast(null), []);
 
   useEffect(() => {
     if (!toast) return;
@@ -45,7 +47,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <HideToastContext value={hideToast}>{children}</HideToastContext>
       {toast && (
         <View
           style={[

@@ -35,10 +35,10 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       ) : (
         <PastureIllustration size={220 * illustrationScale} isDark={isDark} />
       )}
-      <AppText role="heading" variant="heading" align="center" style={styles.title}>
+      <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} align="center" style={styles.title}>
         {title}
       </AppText>
-      <AppText color="secondaryText" align="center">
+      <AppText variant={isCompact ? 'detail' : 'body'} color="secondaryText" align="center">
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>

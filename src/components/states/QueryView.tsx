@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -8,6 +7,7 @@ import { DomainError } from '@/models/DomainError';
 import { Button } from '../controls/Button';
 import { StackScreen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
+import { useGoBack } from '../layout/useGoBack';
 import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 
@@ -18,7 +18,7 @@ interface QueryViewProps<Data> {
 
 function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useLocalization();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   if (!query.isError) return <LoadingState />;
 
   const isNotFound = query.error instanceof DomainError && query.error.code === 'common:errors.recordNotFound';
@@ -30,7 +30,7 @@ function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
           title={t('common:states.notFoundTitle')}
           message={t('common:errors.recordNotFound')}
         >
-          <Button label={t('common:states.goBack')} onPress={() => navigation.goBack()} />
+          <Button label={t('common:states.goBack')} onPress={goBack} />
         </EmptyState>
       ) : (
         <EmptyState

@@ -45,6 +45,7 @@ function PregnancyView({ history }: { history: BreedingHistory }): ReactElement 
         <BottomBar>
           <Button
             isExpanded
+            size={isNearTerm(covering, today) ? 'large' : 'medium'}
             variant={isNearTerm(covering, today) ? 'primary' : 'tonal'}
             label={covering.foalingId ? t('foaling:start.continue') : t('foaling:start.record')}
             onPress={() => openFoaling(covering)}

@@ -3,11 +3,17 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { useActiveFoalings } from '@/hooks/foaling';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { isFoalingActive } from '@/models/foaling/milestones';
+import type { Instant } from '@/models/dates';
+import type { FoalingWithBirths } from '@/models/foaling/foaling';
+import { hasTimers, isFoalingActive, isMilestoneOverdue, listMilestones } from '@/models/foaling/milestones';
 import { useStackNavigation } from '@/screens/routes';
 import { useCurrentMinute } from '@/services/useClock';
 
 import { describeFoalingProgress, getFoalingTitle } from './foalingLabels';
+
+function hasOverdueMilestone(foaling: FoalingWithBirths, now: Instant): boolean {
+  return hasTimers(foaling, now) && listMilestones(foaling).some((milestone) => isMilestoneOverdue(milestone, now));
+}
 
 export function ActiveFoalingBanners(): ReactElement {
   const localization = useLocalization();
@@ -19,7 +25,7 @@ export function ActiveFoalingBanners(): ReactElement {
       {foalings?.map((foaling) => (
         <Banner
           key={foaling.id}
-          tone="warning"
+          tone={hasOverdueMilestone(foaling, now) ? 'error' : 'warning'}
           icon="timer-outline"
           title={getFoalingTitle(localization, foaling, now)}
           message={describeFoalingProgress(localization, foaling, now)}

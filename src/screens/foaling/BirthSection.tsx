@@ -9,14 +9,14 @@ import { useAction } from '@/components/overlays/useAction';
 import { useFoalingCommands } from '@/hooks/foaling';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { type Birth, BIRTH_OUTCOMES, type FoalingWithBirths, NEWBORN_SEXES } from '@/models/foaling/foaling';
-import { useStackNavigation } from '@/screens/routes';
+import { useOpenHorse } from '@/screens/horses/useOpenHorse';
 
 import { TimeRow } from './TimeRow';
 
 export function BirthSection({ foaling, birth }: { foaling: FoalingWithBirths; birth: Birth }): ReactElement {
   const { id, foalId, position } = birth;
   const { t } = useLocalization();
-  const navigation = useStackNavigation();
+  const openHorse = useOpenHorse();
   const { updateBirth } = useFoalingCommands();
   const { runAction } = useAction();
   return (
@@ -45,7 +45,7 @@ export function BirthSection({ foaling, birth }: { foaling: FoalingWithBirths; b
             tile={{ icon: 'horse-variant', tone: birth.outcome === 'live' ? 'success' : 'neutral' }}
             title={birth.foalName ?? t(`foaling:birth.outcomes.${birth.outcome}`)}
             subtitle={foalId ? t('foaling:birth.openProfile') : birth.sex && t(`horses:foalSex.${birth.sex}`)}
-            onPress={foalId ? () => navigation.push('HorseDetail', { horseId: foalId }) : undefined}
+            onPress={foalId ? () => openHorse(foalId) : undefined}
           />
         )}
         <TimeRow

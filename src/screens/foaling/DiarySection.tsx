@@ -42,7 +42,7 @@ export function DiarySection({ foaling, isTimed }: { foaling: FoalingDetail; isT
       {isTimed || hasText ? (
         <TextBox
           label={t('foaling:diary.add')}
-          placeholder={t('foaling:diary.entry')}
+          placeholder={isCompact ? t('foaling:diary.entry') : t('foaling:diary.add')}
           value={text}
           maxLength={MAX_NOTES_LENGTH}
           enterKeyHint="send"

@@ -1,89 +1,76 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
 import { BottomBar } from '@/components/layout/BottomBar';
-import { useShowMenu } from '@/components/overlays/MenuProvider';
-import { useShowToast } from '@/components/overlays/ToastProvider';
 import { useAction } from '@/components/overlays/useAction';
 import { useContactOpener } from '@/components/overlays/useContactOpener';
 import { useFoalingCommands } from '@/hooks/foaling';
 import { useSettings } from '@/hooks/settings';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { type Birth, type FoalingWithBirths, NEWBORN_SEXES } from '@/models/foaling/foaling';
-import { useStackNavigation } from '@/screens/routes';
+import type { Instant } from '@/models/dates';
+import type { Birth, FoalingWithBirths } from '@/models/foaling/foaling';
 import { useServices } from '@/services/Services';
+import { useTheme } from '@/theme/ThemeProvider';
+import { LARGE_TOUCH_SIZE } from '@/theme/tokens';
+
+import { FinishFoalingButton } from './FinishFoalingButton';
+
+function CallVetButton({ phoneNumber, isOnlyButton }: { phoneNumber: string; isOnlyButton: boolean }): ReactElement {
+  const { t } = useLocalization();
+  const { isCompact } = useTheme();
+  const { callPhone } = useContactOpener();
+  const action = { label: t('foaling:callVet'), onPress: (): void => callPhone(phoneNumber) };
+  if (isCompact && !isOnlyButton) return <IconButton isTonal icon="phone" size={LARGE_TOUCH_SIZE} {...action} />;
+  return <Button isExpanded={isOnlyButton} size="large" variant="tonal" icon="phone" {...action} />;
+}
+
+function RecordBirthButton({ birthId, now }: { birthId: string; now: Instant }): ReactElement {
+  const { t } = useLocalization();
+  const { haptics } = useServices();
+  const { updateBirth } = useFoalingCommands();
+  const { runAction } = useAction();
+
+  async function recordBirth(): Promise<void> {
+    await updateBirth(birthId, { bornAt: now });
+    haptics.playSuccess();
+  }
+
+  return <Button size="large" label={t('foaling:birth.record')} onPress={() => runAction(recordBirth)} />;
+}
 
 interface FoalingActionBarProps {
   foaling: FoalingWithBirths;
-  isTimed: boolean;
-  /** Shows the twin whose birth time is missing. */
-  onIncompleteBirth: (position: number) => void;
+  selectedBirth: Birth | undefined;
+  /** Null for a foaling without timers. */
+  now: Instant | null;
+  onSelectPosition: (position: number) => void;
 }
 
-export function FoalingActionBar({ foaling, isTimed, onIncompleteBirth }: FoalingActionBarProps): ReactElement | null {
-  const { t } = useLocalization();
+/** The next step, within reach of the thumb: record the selected birth, and after that finish the foaling. */
+export function FoalingActionBar(props: FoalingActionBarProps): ReactElement | null {
+  const { foaling, selectedBirth, now, onSelectPosition } = props;
   const { vetPhone } = useSettings();
-  const { haptics } = useServices();
-  const navigation = useStackNavigation();
-  const showMenu = useShowMenu();
-  const showToast = useShowToast();
-  const { callPhone } = useContactOpener();
-  const { runAction, isRunning } = useAction();
-  const { finishFoaling, updateBirth } = useFoalingCommands();
-  const canCallVet = isTimed && vetPhone !== null;
-
-  async function finishAndShowFoal(): Promise<void> {
-    const foalIds = await finishFoaling(foaling.id, (values) => t('foaling:finish.defaultName', values));
-    haptics.playSuccess();
-    const [horseId] = foalIds;
-    showToast(horseId ? t('foaling:finish.foalsAdded', { count: foalIds.length }) : t('common:form.saved'));
-    if (horseId) navigation.replace('HorseDetail', { horseId });
-  }
-
-  /** Asks for the sex of each given birth in turn, then finishes. */
-  async function askSexesAndFinish([birth, ...remainingBirths]: Birth[]): Promise<void> {
-    if (!birth) return finishAndShowFoal();
-    showMenu({
-      title: t('foaling:finish.askSex'),
-      message: foaling.births.length > 1 ? t('foaling:birth.numbered', { position: birth.position }) : undefined,
-      items: NEWBORN_SEXES.map((sex) => ({
-        icon: sex === 'mare' ? 'gender-female' : 'gender-male',
-        label: t(`horses:foalSex.${sex}`),
-        onPress: () => runAction(() => updateBirth(birth.id, { sex }).then(() => askSexesAndFinish(remainingBirths))),
-      })),
-    });
-  }
-
-  function handleFinish(): Promise<void> {
-    const unbornFoal = foaling.births.find(({ bornAt }) => bornAt === null);
-    if (unbornFoal) onIncompleteBirth(unbornFoal.position);
-    return askSexesAndFinish(
-      foaling.births.filter(({ bornAt, outcome, sex }) => bornAt && outcome === 'live' && sex === null),
-    );
-  }
-
+  const canCallVet = now !== null && vetPhone !== null;
   if (foaling.isFinished && !canCallVet) return null;
   return (
     <BottomBar>
-      {canCallVet && (
-        <Button
-          isExpanded
-          size="large"
-          variant="tonal"
-          icon="phone"
-          label={t('foaling:callVet')}
-          onPress={() => callPhone(vetPhone)}
-        />
-      )}
+      {canCallVet && <CallVetButton phoneNumber={vetPhone} isOnlyButton={foaling.isFinished} />}
       {!foaling.isFinished && (
-        <Button
-          isExpanded
-          size="large"
-          label={t('foaling:finish.action')}
-          isBusy={isRunning}
-          onPress={() => runAction(handleFinish)}
-        />
+        <View style={styles.mainButton}>
+          {now !== null && selectedBirth?.bornAt === null ? (
+            <RecordBirthButton birthId={selectedBirth.id} now={now} />
+          ) : (
+            <FinishFoalingButton foaling={foaling} onIncompleteBirth={onSelectPosition} />
+          )}
+        </View>
       )}
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  // The label wraps inside the button, which moves to a line of its own only below this width.
+  mainButton: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useGoBack } from '@/components/layout/useGoBack';
 import { MenuButton } from '@/components/overlays/MenuButton';
 import { useShowToast } from '@/components/overlays/ToastProvider';
 import { useAction } from '@/components/overlays/useAction';
@@ -7,12 +8,11 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 import { useFoalingCommands } from '@/hooks/foaling';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { Foaling } from '@/models/foaling/foaling';
-import { useStackNavigation } from '@/screens/routes';
 import { LARGE_TOUCH_SIZE } from '@/theme/tokens';
 
 export function FoalingMenu({ foaling }: { foaling: Foaling }): ReactElement {
   const { t } = useLocalization();
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const showToast = useShowToast();
   const { requestConfirmation } = useDialogs();
   const { runAction } = useAction();
@@ -28,7 +28,7 @@ export function FoalingMenu({ foaling }: { foaling: Foaling }): ReactElement {
     });
     if (!isConfirmed) return;
     await deleteFoaling(foaling.id);
-    navigation.goBack();
+    goBack();
     showToast(t('common:form.deleted'));
   }
 

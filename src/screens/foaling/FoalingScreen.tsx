@@ -1,12 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { FormContent } from '@/components/form/FormContent';
 import { StackScreen } from '@/components/layout/Screen';
-import { useAction } from '@/components/overlays/useAction';
 import { QueryScreen } from '@/components/states/QueryView';
-import { useFoaling, useFoalingCommands } from '@/hooks/foaling';
+import { useFoaling } from '@/hooks/foaling';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { FoalingDetail } from '@/models/foaling/foaling';
 import { hasTimers, isFoalingActive, listMilestones } from '@/models/foaling/milestones';
@@ -28,9 +26,7 @@ import { MilestoneGrid } from './MilestoneGrid';
 function FoalingView({ foaling }: { foaling: FoalingDetail }): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const { wakeLock, haptics } = useServices();
-  const { updateBirth } = useFoalingCommands();
-  const { runAction } = useAction();
+  const { wakeLock } = useServices();
   const now = useCurrentMinute();
   const timerNow = hasTimers(foaling, now) && isFoalingActive(foaling, now) ? now : null;
   const isTimed = timerNow !== null;
@@ -38,11 +34,6 @@ function FoalingView({ foaling }: { foaling: FoalingDetail }): ReactElement {
   const birth = foaling.births.find(({ position }) => position === selectedPosition) ?? foaling.births[0];
 
   useEffect(() => (isTimed ? wakeLock.acquireLock(foaling.id) : undefined), [foaling.id, isTimed, wakeLock]);
-
-  async function recordBirth(birthId: string): Promise<void> {
-    await updateBirth(birthId, { bornAt: now });
-    haptics.playSuccess();
-  }
 
   return (
     <StackScreen
@@ -66,14 +57,6 @@ function FoalingView({ foaling }: { foaling: FoalingDetail }): ReactElement {
         {birth && (
           <>
             <FoalingTimer startedAt={foaling.startedAt} bornAt={birth.bornAt} now={timerNow} />
-            {birth.bornAt === null && isTimed && (
-              <Button
-                size="large"
-                icon="star-four-points"
-                label={t('foaling:birth.record')}
-                onPress={() => runAction(() => recordBirth(birth.id))}
-              />
-            )}
             {birth.bornAt !== null && (
               <MilestoneGrid
                 milestones={listMilestones(foaling).filter(({ birthId }) => birthId === null || birthId === birth.id)}
@@ -87,7 +70,7 @@ function FoalingView({ foaling }: { foaling: FoalingDetail }): ReactElement {
         <DiarySection foaling={foaling} isTimed={isTimed} />
         <CourseSection foaling={foaling} />
       </FormContent>
-      <FoalingActionBar foaling={foaling} isTimed={isTimed} onIncompleteBirth={setSelectedPosition} />
+      <FoalingActionBar foaling={foaling} selectedBirth={birth} now={timerNow} onSelectPosition={setSelectedPosition} />
     </StackScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
@@ -11,7 +11,7 @@ import type { Tone } from '@/theme/palette';
 import { useTheme } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
-import { describeMilestone } from './foalingLabels';
+import { describeMilestone, describeTimeAfterBirth } from './foalingLabels';
 
 export const MILESTONE_ICONS: Record<MilestoneKind, IconName> = {
   standing: 'horse',
@@ -34,31 +34,37 @@ function getAppearance({ milestone, now, isNext }: MilestoneButtonProps): { icon
 }
 
 export function MilestoneButton(props: MilestoneButtonProps): ReactElement {
+  const { kind, bornAt, occurredAt } = props.milestone;
   const localization = useLocalization();
   const { colors, isCompact } = useTheme();
   const { icon, tone } = getAppearance(props);
-  const title = localization.t(`foaling:milestones.${props.milestone.kind}`);
+  const title = localization.t(`foaling:milestones.${kind}`);
   const status = describeMilestone(localization, props.milestone, props.now);
   const backgroundColor = tone ? colors.tones[tone].background : colors.raisedCard;
+  const borderColor = tone ? backgroundColor : colors.controlBorder;
+  const titleText = (
+    <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={tone}>
+      {title}
+    </AppText>
+  );
   return (
     <Touchable
       aria-label={`${title}: ${status}`}
       onPress={props.onPress}
-      style={[
-        styles.button,
-        {
-          backgroundColor,
-          borderColor: tone ? backgroundColor : colors.divider,
-          flexBasis: isCompact ? '100%' : '40%',
-        },
-      ]}
+      style={[styles.button, isCompact && styles.compactButton, { backgroundColor, borderColor }]}
     >
-      <Icon name={icon} size={28} color={tone} />
-      <AppText variant="bodyStrong" color={tone} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.header}>
+        <Icon name={icon} size={28} color={tone} />
+        {isCompact && titleText}
+        {!isCompact && occurredAt !== null && (
+          <AppText variant="heading" color={tone}>
+            {localization.formatTime(occurredAt)}
+          </AppText>
+        )}
+      </View>
+      {!isCompact && titleText}
       <AppText variant="detail" color={tone ?? 'secondaryText'}>
-        {status}
+        {!isCompact && occurredAt !== null ? describeTimeAfterBirth(localization, bornAt, occurredAt) : status}
       </AppText>
     </Touchable>
   );
@@ -67,10 +73,12 @@ export function MilestoneButton(props: MilestoneButtonProps): ReactElement {
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
+    flexBasis: '40%',
     borderRadius: RADIUS.card,
     borderWidth: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: 14,
   },
-  title: { marginTop: 6 },
+  compactButton: { flexBasis: '100%', paddingVertical: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
 });

@@ -76,33 +76,34 @@ export function MilestoneGrid({ milestones, now }: { milestones: Milestone[]; no
 
   return (
     <>
-      {now && milestones.some((milestone) => isMilestoneOverdue(milestone, now)) && (
+      <View style={styles.grid}>
+        {milestones.map((milestone) => (
+          <MilestoneButton
+            key={milestone.kind}
+            milestone={milestone}
+            now={now}
+            isNext={milestone === nextMilestone}
+            onPress={() => runAction(() => handlePress(milestone))}
+          />
+        ))}
+      </View>
+      {/* Below the grid, so that the buttons do not move under the thumb when a deadline passes. */}
+      {now !== null && milestones.some((milestone) => isMilestoneOverdue(milestone, now)) && (
         <Notice icon="alert-circle-outline" tone="error" message={t('foaling:milestone.overdueAdvice')} />
       )}
-      <View>
-        <View style={styles.grid}>
-          {milestones.map((milestone) => (
-            <MilestoneButton
-              key={milestone.kind}
-              milestone={milestone}
-              now={now}
-              isNext={milestone === nextMilestone}
-              onPress={() => runAction(() => handlePress(milestone))}
-            />
-          ))}
-        </View>
-        {now && nextMilestone && (
-          <View style={styles.options}>
-            <Button variant="text" size="large" label={t('foaling:milestone.options')} onPress={chooseOpenMilestone} />
-          </View>
-        )}
-      </View>
+      {now !== null && nextMilestone && (
+        <Button
+          variant="outline"
+          size="large"
+          icon="clock-edit-outline"
+          label={t('foaling:milestone.options')}
+          onPress={chooseOpenMilestone}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  // The button's own height already separates it from the next section.
-  options: { marginBottom: -24 },
 });

@@ -12,16 +12,16 @@ export function getFoalingTitle({ t }: Localization, foaling: FoalingWithBirths,
     : t('foaling:title.record', { name });
 }
 
+export function describeTimeAfterBirth(localization: Localization, bornAt: Instant, occurredAt: Instant): string {
+  const duration = formatMinutes(localization, Math.max(0, countMinutesBetween(bornAt, occurredAt)));
+  return localization.t('foaling:milestone.after', { duration });
+}
+
 /** `now` is null for a foaling without timers. */
 export function describeMilestone(localization: Localization, milestone: Milestone, now: Instant | null): string {
   const { t, formatTime } = localization;
-  if (milestone.occurredAt) {
-    const duration = formatMinutes(
-      localization,
-      Math.max(0, countMinutesBetween(milestone.bornAt, milestone.occurredAt)),
-    );
-    return joinFacts(formatTime(milestone.occurredAt), t('foaling:milestone.after', { duration }));
-  }
+  const { bornAt, occurredAt } = milestone;
+  if (occurredAt) return joinFacts(formatTime(occurredAt), describeTimeAfterBirth(localization, bornAt, occurredAt));
   if (now === null || milestone.isDismissed) return t('foaling:notRecorded');
   const time = formatTime(milestone.deadline);
   return now >= milestone.deadline

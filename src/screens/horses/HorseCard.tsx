@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { HorseAvatar } from '@/components/HorseAvatar';
 import { Icon } from '@/components/Icon';
 import type { TonedIcon } from '@/components/IconTile';
 import { Card } from '@/components/layout/Card';
-import { Row } from '@/components/layout/Stack';
 import { joinFacts } from '@/i18n/formatters';
 import { formatBreed, formatHorseAge, formatSex } from '@/i18n/horseLabels';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -16,6 +14,7 @@ import type { HorseListItem } from '@/models/horses/horseList';
 import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
+import { BadgeRow } from './BadgeRow';
 import { listStatusBadges } from './statusBadges';
 
 const SEX_ICONS: Record<Sex, TonedIcon> = {
@@ -36,13 +35,7 @@ export function HorseCard({ horse, onPress }: { horse: HorseListItem; onPress?: 
       <AppText variant="detail" color="secondaryText">
         {facts || sex}
       </AppText>
-      {badges.length > 0 && (
-        <Row gap="xs">
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
-      )}
+      <BadgeRow badges={badges} />
     </View>
   );
 

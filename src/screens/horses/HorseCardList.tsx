@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { FLASH_LIST_PROPS } from '@/components/lists/RecordList';
 import type { HorseListItem } from '@/models/horses/horseList';
-import { useStackNavigation } from '@/screens/routes';
 import { SPACING } from '@/theme/tokens';
 
 import { HorseCard } from './HorseCard';
+import { useOpenHorse } from './useOpenHorse';
 
 interface HorseCardListProps {
   horses: readonly HorseListItem[];
@@ -16,10 +16,10 @@ interface HorseCardListProps {
 }
 
 const LinkedHorseCard = memo(function LinkedHorseCard({ horse }: { horse: HorseListItem }): ReactElement {
-  const navigation = useStackNavigation();
+  const openHorse = useOpenHorse();
   return (
     <View style={styles.item}>
-      <HorseCard horse={horse} onPress={() => navigation.push('HorseDetail', { horseId: horse.id })} />
+      <HorseCard horse={horse} onPress={() => openHorse(horse.id)} />
     </View>
   );
 });

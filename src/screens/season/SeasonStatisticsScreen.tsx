@@ -9,7 +9,8 @@ import { QueryView } from '@/components/states/QueryView';
 import { useSeasonSummary } from '@/hooks/season';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { countCoveredMares, type SeasonStatistics, type StallionRates } from '@/models/season/statistics';
-import { type RouteProps, useStackNavigation } from '@/screens/routes';
+import { useOpenHorse } from '@/screens/horses/useOpenHorse';
+import type { RouteProps } from '@/screens/routes';
 
 import { RatesCard } from './RatesCard';
 
@@ -18,14 +19,14 @@ const RULE_KEYS = ['season', 'heats', 'foals', 'pending'] as const;
 function StallionCard({ rates }: { rates: StallionRates }): ReactElement {
   const { stallionId: horseId, stallionName } = rates;
   const { t } = useLocalization();
-  const navigation = useStackNavigation();
+  const openHorse = useOpenHorse();
   return (
     <RatesCard
       isRaised
       title={stallionName}
       caption={t('season:statistics.mareCount', { count: countCoveredMares(rates) })}
       rates={rates}
-      onPress={horseId === null ? undefined : () => navigation.push('HorseDetail', { horseId, section: 'coverings' })}
+      onPress={horseId === null ? undefined : () => openHorse(horseId, 'coverings')}
     />
   );
 }

@@ -41,7 +41,7 @@ export function SettingsScreen(): ReactElement {
   const { appInfo } = useServices();
   const navigation = useStackNavigation();
   return (
-    <TabScreen title={t('common:tabs.settings')}>
+    <TabScreen title={t('settings:title')}>
       <ScrollContent>
         <ListCard>
           <ListRow

@@ -17,6 +17,7 @@ import { RestoreChooser } from '@/screens/backup/RestoreChooser';
 import { HorseCard } from '@/screens/horses/HorseCard';
 import { AppearanceControls } from '@/screens/settings/AppearanceControls';
 import { LIGHT_PALETTE } from '@/theme/palette';
+import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
 const PREVIEW_AGE_MONTHS = 110;
@@ -36,12 +37,22 @@ const PREVIEW_HORSE: HorseListItem = {
 
 export function OnboardingScreen(): ReactElement {
   const { t, today } = useLocalization();
+  const { isCompact } = useTheme();
   const updateSettings = useUpdateSettings();
   const { runAction } = useAction();
   const { primary, onPrimary, tones } = LIGHT_PALETTE;
   const [isRestoring, setIsRestoring] = useState(false);
 
   if (isRestoring) return <RestoreChooser onClose={() => setIsRestoring(false)} />;
+
+  const restoreButton = (
+    <Button
+      variant="text"
+      size="small"
+      label={t('backup:actions.restoreFromBackup')}
+      onPress={() => setIsRestoring(true)}
+    />
+  );
   return (
     <SafeScreen>
       <ScrollContent>
@@ -60,18 +71,14 @@ export function OnboardingScreen(): ReactElement {
         <FieldFrame label={t('common:onboarding.preview')}>
           <HorseCard horse={{ ...PREVIEW_HORSE, birthDate: addCalendarMonths(today, -PREVIEW_AGE_MONTHS) }} />
         </FieldFrame>
+        {isCompact && restoreButton}
       </ScrollContent>
       <View style={styles.actions}>
         <Button
           label={t('common:onboarding.start')}
           onPress={() => runAction(() => updateSettings({ isOnboarded: true }))}
         />
-        <Button
-          variant="text"
-          size="small"
-          label={t('backup:actions.restoreFromBackup')}
-          onPress={() => setIsRestoring(true)}
-        />
+        {!isCompact && restoreButton}
       </View>
     </SafeScreen>
   );

@@ -4,8 +4,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { createOptions } from '@/components/controls/option';
 import { SelectField } from '@/components/form/ChoiceFields';
 import { DateField } from '@/components/form/DateField';
+import { DayCountField } from '@/components/form/DayCountField';
 import { EditorScreen } from '@/components/form/EditorScreen';
-import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { QueryScreen } from '@/components/states/QueryView';
@@ -98,14 +98,12 @@ function CoveringForm({
       )}
       {/* An invalid age blocks saving, so its field stays visible after a change of method. */}
       {(isTransfer || !parsedEmbryoAge.success) && (
-        <NumberField
+        <DayCountField
           control={control}
           name="embryoAgeDays"
           label={t('breeding:covering.embryoAge')}
           isRequired
-          isInteger
           limits={EMBRYO_AGE_LIMITS_DAYS}
-          unit={t('common:units.days')}
         />
       )}
       {stallionId !== null && damId !== null && <MatingNotices sireId={stallionId} damId={damId} />}

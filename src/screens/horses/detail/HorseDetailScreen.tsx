@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { StackScreen } from '@/components/layout/Screen';
 import { QueryScreen } from '@/components/states/QueryView';
 import { useHorseDetail } from '@/hooks/horses';
+import { useStallionCoverings } from '@/hooks/season';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { HorseDetail } from '@/models/horses/horseDetail';
 import type { RouteProps } from '@/screens/routes';
@@ -18,19 +19,19 @@ import { SectionTabBar } from './SectionTabBar';
 
 const SectionTabs = createMaterialTopTabNavigator<Record<HorseSection, undefined>>();
 
-function HorseDetailView({
-  horse,
-  initialSection,
-}: {
+interface HorseDetailViewProps {
   horse: HorseDetail;
   initialSection?: HorseSection;
-}): ReactElement {
+  isFormerSire?: boolean;
+}
+
+function HorseDetailView({ horse, initialSection, isFormerSire = false }: HorseDetailViewProps): ReactElement {
   const { t } = useLocalization();
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const sections = listSections(horse);
+  const sections = listSections(horse, isFormerSire);
   return (
-    <StackScreen title="" actions={<HorseMenu horse={horse} />}>
+    <StackScreen hasProminentTitle title={horse.name} actions={<HorseMenu horse={horse} />}>
       <HorseHeader horse={horse} />
       <SectionTabs.Navigator
         initialRouteName={sections.find(({ name }) => name === initialSection)?.name}
@@ -49,12 +50,24 @@ function HorseDetailView({
   );
 }
 
+/** A gelding's sections depend on whether he covered mares as a stallion. */
+function GeldingDetailView(props: HorseDetailViewProps): ReactElement {
+  return (
+    <QueryScreen query={useStallionCoverings(props.horse.id)}>
+      {({ coverings }) => <HorseDetailView {...props} isFormerSire={coverings.length > 0} />}
+    </QueryScreen>
+  );
+}
+
 export function HorseDetailScreen({ route }: RouteProps<'HorseDetail'>): ReactElement {
   const { horseId, section } = route.params;
   const horseQuery = useHorseDetail(horseId);
   return (
     <QueryScreen query={horseQuery}>
-      {(horse) => <HorseDetailView horse={horse} initialSection={section} />}
+      {(horse) => {
+        const DetailView = horse.sex === 'gelding' ? GeldingDetailView : HorseDetailView;
+        return <DetailView key={horse.id} horse={horse} initialSection={section} />;
+      }}
     </QueryScreen>
   );
 }

@@ -5,25 +5,32 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { HorseAvatar } from '@/components/HorseAvatar';
 import { joinFacts } from '@/i18n/formatters';
-import { formatBreed, formatColour, formatHorseAge, formatSex } from '@/i18n/horseLabels';
+import { formatBreed, formatHorseAge, formatSex } from '@/i18n/horseLabels';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { HorseDetail } from '@/models/horses/horseDetail';
 import { useStackNavigation } from '@/screens/routes';
 import { useTheme } from '@/theme/ThemeProvider';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 
-import { HorseBadges } from './HorseBadges';
+import { BadgeRow } from '../BadgeRow';
+import { listDetailBadges } from './detailBadges';
 
-const MAX_LARGE_NAME_LENGTH = 14;
+/** The Profile section shows the badges that a compact header has no room for. */
+export const COMPACT_BADGE_COUNT = 1;
 
-/** A compact layout shows only the portrait and name, to leave room for the section below. */
+/** A compact layout shows the first badge instead of the facts, to leave room for the section below. */
 export function HorseHeader({ horse }: { horse: HorseDetail }): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const { colors, isCompact } = useTheme();
   const navigation = useStackNavigation();
-  const { id: horseId, name, photoPath, sireName, damName } = horse;
-  const parents = (sireName ?? damName) && `${sireName ?? '?'} × ${damName ?? '?'}`;
+  const { id: horseId, name, photoPath } = horse;
+  const badges = listDetailBadges(localization, horse);
+  const facts = joinFacts(
+    formatSex(localization, horse),
+    !isCompact && formatBreed(localization, horse),
+    formatHorseAge(localization, horse),
+  );
 
   function openPhoto(): void {
     if (photoPath) navigation.navigate('ImageViewer', { path: photoPath, title: name });
@@ -31,52 +38,24 @@ export function HorseHeader({ horse }: { horse: HorseDetail }): ReactElement {
   }
 
   return (
-    <View style={[styles.card, isCompact && styles.compactCard, { backgroundColor: colors.card }]}>
+    <View style={[styles.header, !isCompact && [styles.card, { backgroundColor: colors.card }]]}>
       <Touchable aria-label={photoPath ? t('horses:photo.view') : t('horses:photo.add')} onPress={openPhoto}>
-        <HorseAvatar horse={horse} size={isCompact ? 52 : 84} />
+        <HorseAvatar horse={horse} size={isCompact ? MIN_TOUCH_SIZE : 56} />
       </Touchable>
       <View style={styles.texts}>
-        <AppText
-          role="heading"
-          variant={isCompact || name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
-          numberOfLines={3}
-        >
-          {name}
-        </AppText>
-        {!isCompact && (
-          <>
-            <AppText variant="detail" color="secondaryText">
-              {joinFacts(
-                formatSex(localization, horse),
-                formatBreed(localization, horse),
-                formatColour(localization, horse),
-              )}
-            </AppText>
-            {Boolean(horse.birthDate ?? parents) && (
-              <AppText variant="detail" color="secondaryText" numberOfLines={2}>
-                {joinFacts(formatHorseAge(localization, horse), parents)}
-              </AppText>
-            )}
-            <View style={styles.badges}>
-              <HorseBadges horse={horse} />
-            </View>
-          </>
+        {(!isCompact || badges.length === 0) && (
+          <AppText variant="label" color="secondaryText">
+            {facts}
+          </AppText>
         )}
+        <BadgeRow badges={isCompact ? badges.slice(0, COMPACT_BADGE_COUNT) : badges} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    borderRadius: RADIUS.card,
-    marginHorizontal: SPACING.lg,
-    padding: 14,
-  },
-  compactCard: { padding: SPACING.sm },
-  texts: { flex: 1 },
-  badges: { marginTop: 6 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10, marginHorizontal: SPACING.lg },
+  card: { borderRadius: RADIUS.card, paddingVertical: 10, paddingLeft: 10, paddingRight: SPACING.xs },
+  texts: { flex: 1, gap: SPACING.xs },
 });

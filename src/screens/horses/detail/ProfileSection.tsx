@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { TonedIcon } from '@/components/IconTile';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import { type Fact, FactList } from '@/components/lists/FactList';
@@ -15,10 +16,75 @@ import { GeneticTestsSection } from '@/screens/pedigree/GeneticTestsSection';
 import { useStackNavigation } from '@/screens/routes';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { HorseBadges } from './HorseBadges';
+import { BadgeRow } from '../BadgeRow';
+import { useOpenHorse } from '../useOpenHorse';
+import { listDetailBadges } from './detailBadges';
+import { COMPACT_BADGE_COUNT } from './HorseHeader';
+import { ProfileTile, ProfileTileGrid } from './ProfileTile';
 
-function FactsOrHint({ facts, hint }: { facts: Fact[]; hint: string }): ReactElement {
-  return facts.some((fact) => fact.value) ? <FactList facts={facts} /> : <EmptySection message={hint} />;
+const PARENT_ICONS: Record<ParentRole, TonedIcon> = {
+  sire: { icon: 'gender-male', tone: 'info' },
+  dam: { icon: 'gender-female', tone: 'accent' },
+};
+
+/** The facts that the header leaves out. */
+function DescriptionTiles({ horse }: { horse: HorseDetail }): ReactElement | null {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { isCompact } = useTheme();
+  if (!isCompact && !horse.birthDate && !horse.colour) return null;
+  return (
+    <ProfileTileGrid>
+      {isCompact && (
+        <>
+          <ProfileTile
+            icon="gender-male-female"
+            label={t('horses:fields.sex')}
+            value={formatSex(localization, horse)}
+          />
+          <ProfileTile icon="horse-variant" label={t('horses:fields.breed')} value={formatBreed(localization, horse)} />
+        </>
+      )}
+      <ProfileTile
+        icon="cake-variant-outline"
+        label={t('horses:fields.birthDate')}
+        value={formatBirthDate(localization, horse)}
+      />
+      <ProfileTile icon="palette-outline" label={t('horses:fields.colour')} value={formatColour(localization, horse)} />
+    </ProfileTileGrid>
+  );
+}
+
+function ParentTile({ horse, role }: { horse: HorseDetail; role: ParentRole }): ReactElement {
+  const { t } = useLocalization();
+  const openHorse = useOpenHorse();
+  const parentId = horse[`${role}Id`];
+  return (
+    <ProfileTile
+      {...PARENT_ICONS[role]}
+      label={t(`horses:fields.${role}`)}
+      value={horse[`${role}Name`]}
+      onPress={parentId === null ? undefined : () => openHorse(parentId)}
+    />
+  );
+}
+
+function IdentificationSection({ horse }: { horse: HorseDetail }): ReactElement {
+  const { t } = useLocalization();
+  const facts: Fact[] = [
+    { icon: 'chip', label: t('horses:fields.microchip'), value: horse.microchip },
+    { icon: 'certificate-outline', label: t('horses:fields.registrationNo'), value: horse.registrationNo },
+    { icon: 'dna', label: t('horses:fields.dnaProfile'), value: horse.dnaProfile },
+  ];
+  return (
+    <Section title={t('horses:groups.identification')}>
+      {facts.some((fact) => fact.value) ? (
+        <FactList facts={facts} />
+      ) : (
+        <EmptySection message={t('horses:profile.noIdentification')} />
+      )}
+    </Section>
+  );
 }
 
 export function ProfileSection({ horse }: { horse: HorseDetail }): ReactElement {
@@ -26,16 +92,9 @@ export function ProfileSection({ horse }: { horse: HorseDetail }): ReactElement 
   const { t, formatDate } = localization;
   const { isCompact } = useTheme();
   const navigation = useStackNavigation();
-
-  function getParentFact(role: ParentRole): Fact {
-    const parentId = horse[`${role}Id`];
-    const onPress = parentId === null ? undefined : (): void => navigation.push('HorseDetail', { horseId: parentId });
-    return { label: t(`horses:fields.${role}`), value: horse[`${role}Name`], onPress };
-  }
-
   return (
     <ScrollContent>
-      {isCompact && <HorseBadges horse={horse} />}
+      {isCompact && <BadgeRow badges={listDetailBadges(localization, horse).slice(COMPACT_BADGE_COUNT)} />}
       {horse.archiveDate !== null && horse.archiveReason && (
         <Notice
           icon="archive-outline"
@@ -44,31 +103,27 @@ export function ProfileSection({ horse }: { horse: HorseDetail }): ReactElement 
           message={t('horses:archive.notice')}
         />
       )}
-      <FactList
-        facts={[
-          { label: t('horses:fields.sex'), value: formatSex(localization, horse) },
-          { label: t('horses:fields.breed'), value: formatBreed(localization, horse) },
-          { label: t('horses:fields.colour'), value: formatColour(localization, horse) },
-          { label: t('horses:fields.birthDate'), value: formatBirthDate(localization, horse) },
-          { label: t('common:fields.notes'), value: horse.notes },
-        ]}
-      />
+      <DescriptionTiles horse={horse} />
+      {Boolean(horse.notes) && (
+        <FactList facts={[{ icon: 'note-text-outline', label: t('common:fields.notes'), value: horse.notes }]} />
+      )}
       <Section
         title={t('horses:groups.pedigree')}
-        action={{ label: t('pedigree:chart.open'), onPress: () => navigation.push('Pedigree', { horseId: horse.id }) }}
+        action={{
+          label: t('pedigree:chart.open'),
+          onPress: () => navigation.navigate('Pedigree', { horseId: horse.id }),
+        }}
       >
-        <FactsOrHint facts={[getParentFact('sire'), getParentFact('dam')]} hint={t('horses:profile.noParents')} />
+        {horse.sireName === null && horse.damName === null ? (
+          <EmptySection message={t('horses:profile.noParents')} />
+        ) : (
+          <ProfileTileGrid>
+            <ParentTile horse={horse} role="sire" />
+            <ParentTile horse={horse} role="dam" />
+          </ProfileTileGrid>
+        )}
       </Section>
-      <Section title={t('horses:groups.identification')}>
-        <FactsOrHint
-          hint={t('horses:profile.noIdentification')}
-          facts={[
-            { label: t('horses:fields.microchip'), value: horse.microchip },
-            { label: t('horses:fields.registrationNo'), value: horse.registrationNo },
-            { label: t('horses:fields.dnaProfile'), value: horse.dnaProfile },
-          ]}
-        />
-      </Section>
+      <IdentificationSection horse={horse} />
       <GeneticTestsSection horseId={horse.id} />
       <HorseBalanceSection horse={horse} />
     </ScrollContent>

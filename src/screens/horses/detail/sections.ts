@@ -17,7 +17,7 @@ import { ProfileSection } from './ProfileSection';
 interface SectionDefinition {
   name: HorseSection;
   Content: ComponentType<{ horse: HorseDetail }>;
-  appliesTo?: (horse: HorseDetail) => boolean;
+  appliesTo?: (horse: HorseDetail, isFormerSire: boolean) => boolean;
 }
 
 const SECTIONS: readonly SectionDefinition[] = [
@@ -28,7 +28,7 @@ const SECTIONS: readonly SectionDefinition[] = [
   {
     name: 'coverings',
     Content: StallionCoveringsSection,
-    appliesTo: (horse) => horse.sex === 'stallion' && !horse.isFoal,
+    appliesTo: (horse, isFormerSire) => isFormerSire || (horse.sex === 'stallion' && !horse.isFoal),
   },
   { name: 'health', Content: HealthSection },
   { name: 'measurements', Content: MeasurementsSection },
@@ -38,6 +38,7 @@ const SECTIONS: readonly SectionDefinition[] = [
   { name: 'documents', Content: DocumentsSection },
 ];
 
-export function listSections(horse: HorseDetail): SectionDefinition[] {
-  return SECTIONS.filter(({ appliesTo }) => appliesTo?.(horse) ?? true);
+/** `isFormerSire` is true for a gelding with coverings. */
+export function listSections(horse: HorseDetail, isFormerSire: boolean): SectionDefinition[] {
+  return SECTIONS.filter(({ appliesTo }) => appliesTo?.(horse, isFormerSire) ?? true);
 }

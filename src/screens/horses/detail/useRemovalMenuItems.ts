@@ -1,3 +1,4 @@
+import { useGoBack } from '@/components/layout/useGoBack';
 import { type MenuItem, useShowMenu } from '@/components/overlays/MenuProvider';
 import { useShowToast } from '@/components/overlays/ToastProvider';
 import { useAction } from '@/components/overlays/useAction';
@@ -10,6 +11,7 @@ import { useStackNavigation } from '@/screens/routes';
 export function useRemovalMenuItems(horse: Horse): MenuItem[] {
   const { t, formatNumber } = useLocalization();
   const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const showMenu = useShowMenu();
   const showToast = useShowToast();
   const { runAction } = useAction();
@@ -23,7 +25,7 @@ export function useRemovalMenuItems(horse: Horse): MenuItem[] {
 
   async function deleteHorseAndLeave(): Promise<void> {
     await deleteHorse(horse.id);
-    navigation.goBack();
+    goBack();
     showToast(t('common:form.deleted'));
   }
 

@@ -7,13 +7,11 @@ import { Column, Row } from '@/components/layout/Stack';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { getYear } from '@/models/dates';
 import { SEASON_GROUPS, type SeasonGroup, type SeasonSummary } from '@/models/season/seasonSummary';
-import { useStackNavigation } from '@/screens/routes';
 import type { Tone } from '@/theme/palette';
 import { useTheme } from '@/theme/ThemeProvider';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
-import { RatesCard } from '../RatesCard';
-import { TimelineLegend } from './Timeline';
+import { BoardOverview } from './BoardOverview';
 
 const GROUP_TONES: Record<SeasonGroup, Tone> = {
   open: 'accent',
@@ -49,7 +47,7 @@ function GroupTile({ group, mareCount, isSelected, onPress }: GroupTileProps): R
         {formatNumber(mareCount)}
       </AppText>
       <AppText variant="captionStrong" color={color}>
-        {label}
+        {t(`season:countedGroups.${group}`, { count: mareCount })}
       </AppText>
     </Touchable>
   );
@@ -61,11 +59,11 @@ interface BoardHeaderProps {
   onSelectGroup: (group: SeasonGroup | null) => void;
 }
 
-/** The group counts, which also filter the list, the season's results and the legend. */
+/** The group counts, which also filter the list, and the overview. */
 export function BoardHeader({ summary, selectedGroup, onSelectGroup }: BoardHeaderProps): ReactElement {
-  const { year, groups, statistics } = summary;
+  const { year, groups } = summary;
   const { t, today } = useLocalization();
-  const navigation = useStackNavigation();
+  const { isCompact } = useTheme();
   const isCurrentYear = year === getYear(today);
   return (
     <Column>
@@ -85,15 +83,7 @@ export function BoardHeader({ summary, selectedGroup, onSelectGroup }: BoardHead
           />
         ))}
       </Row>
-      {statistics.stallions.length > 0 && (
-        <RatesCard
-          title={t('season:statistics.title', { year: statistics.year })}
-          caption={t('season:statistics.byStallion')}
-          rates={statistics}
-          onPress={() => navigation.navigate('SeasonStatistics', { year: statistics.year })}
-        />
-      )}
-      <TimelineLegend hasToday={isCurrentYear} />
+      {!isCompact && <BoardOverview summary={summary} />}
     </Column>
   );
 }

@@ -13,6 +13,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
 import { BoardHeader } from './BoardHeader';
+import { BoardOverview } from './BoardOverview';
 import { MareRow } from './MareRow';
 import { MonthAxis } from './Timeline';
 
@@ -59,6 +60,7 @@ function GroupHeading({ group, axis }: { group: SeasonGroup; axis: DateRange }):
 
 export function BoardList({ summary }: { summary: SeasonSummary }): ReactElement {
   const { axis, groups } = summary;
+  const { isCompact } = useTheme();
   const [filterGroup, setFilterGroup] = useState<SeasonGroup | null>(null);
   // The filter ends when its last mare moves to another group.
   if (filterGroup !== null && groups[filterGroup].length === 0) setFilterGroup(null);
@@ -86,6 +88,8 @@ export function BoardList({ summary }: { summary: SeasonSummary }): ReactElement
       renderItem={renderItem}
       ListHeaderComponent={<BoardHeader summary={summary} selectedGroup={filterGroup} onSelectGroup={setFilterGroup} />}
       ListHeaderComponentStyle={styles.inset}
+      ListFooterComponent={isCompact ? <BoardOverview summary={summary} /> : null}
+      ListFooterComponentStyle={styles.footer}
     />
   );
 }
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   // A sticky heading is drawn outside the content container, so each item carries the side padding itself.
   inset: { paddingHorizontal: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   heading: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   // Matches the padding and border of a card segment, which aligns the months with the timelines.
   axis: { paddingHorizontal: SPACING.lg + 1 },

@@ -12,7 +12,7 @@ import type { DateRange } from '@/models/dates';
 import { getNextAction, getUrgency, type NextAction, type Urgency } from '@/models/season/nextAction';
 import type { SeasonEntry } from '@/models/season/seasonSummary';
 import { listTimelineMarks } from '@/models/season/timeline';
-import { useStackNavigation } from '@/screens/routes';
+import { useOpenHorse } from '@/screens/horses/useOpenHorse';
 import type { Tone } from '@/theme/palette';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
@@ -41,7 +41,7 @@ export function MareRow({ entry, axis }: { entry: SeasonEntry; axis: DateRange }
   const localization = useLocalization();
   const { t, today } = localization;
   const { isCompact } = useTheme();
-  const navigation = useStackNavigation();
+  const openHorse = useOpenHorse();
   const isCurrentYear = today <= axis.endDate;
   const action = isCurrentYear ? getNextAction(entry, today) : null;
   const button = action && <NextActionButton entry={entry} action={action} />;
@@ -56,7 +56,7 @@ export function MareRow({ entry, axis }: { entry: SeasonEntry; axis: DateRange }
       <Row>
         <Touchable
           aria-label={`${mare.name}, ${statusText}`}
-          onPress={() => navigation.push('HorseDetail', { horseId: mare.id, section: 'breeding' })}
+          onPress={() => openHorse(mare.id, 'breeding')}
           style={styles.identity}
         >
           {!isCompact && <HorseAvatar horse={mare} size={40} />}

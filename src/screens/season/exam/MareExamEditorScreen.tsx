@@ -29,7 +29,13 @@ function PreviousExamNotice({ exam }: { exam: MareExam }): ReactElement | null {
   return findings === '' ? null : <Notice icon="history" tone="info" title={title} message={findings} />;
 }
 
-function ExamForm({ examId, initialValues, roundEntries }: EditedExam & { examId?: string }): ReactElement {
+interface ExamFormProps extends EditedExam {
+  examId?: string;
+  /** True after "Save and next mare", whose toast is the only confirmation of the previous exam. */
+  continuesRound: boolean;
+}
+
+function ExamForm({ examId, initialValues, roundEntries, continuesRound }: ExamFormProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useStackNavigation();
   const { saveMareExam, deleteMareExam } = useSeasonCommands();
@@ -51,6 +57,7 @@ function ExamForm({ examId, initialValues, roundEntries }: EditedExam & { examId
     <EditorScreen
       title={t('season:exam.title')}
       form={form}
+      keepsToast={continuesRound}
       onSave={(values) => saveMareExam(values, { examId, nextCheckTitle: t('season:exam.nextCheckTitle') })}
       secondarySave={
         nextMare && {
@@ -86,7 +93,9 @@ function ExamForm({ examId, initialValues, roundEntries }: EditedExam & { examId
 export function MareExamEditorScreen({ route }: RouteProps<'MareExamEditor'>): ReactElement {
   return (
     <QueryScreen query={useEditedExam(route.params)}>
-      {(editedExam) => <ExamForm {...editedExam} examId={route.params.examId} />}
+      {(editedExam) => (
+        <ExamForm {...editedExam} examId={route.params.examId} continuesRound={route.params.date !== undefined} />
+      )}
     </QueryScreen>
   );
 }
