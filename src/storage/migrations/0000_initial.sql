@@ -112,7 +112,7 @@ CREATE INDEX `healthRecords_date` ON `healthRecords` (`date`);--> statement-brea
 CREATE INDEX `healthRecords_product` ON `healthRecords` (`kind`,`product`,`date`) WHERE product IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `healthRecords_previous` ON `healthRecords` (`previousRecordId`);--> statement-breakpoint
 CREATE INDEX `healthRecords_batch` ON `healthRecords` (`batchId`) WHERE batchId IS NOT NULL;--> statement-breakpoint
-CREATE INDEX `healthRecords_open` ON `healthRecords` (`nextDue`,`horseId`) WHERE dueState = 'open';--> statement-breakpoint
+CREATE INDEX `healthRecords_open` ON `healthRecords` (`nextDue`,`horseId`,`kind`,`product`,`id`) WHERE dueState = 'open';--> statement-breakpoint
 CREATE TABLE `measurements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`horseId` text NOT NULL,
@@ -143,7 +143,7 @@ CREATE TABLE `planItems` (
 CREATE INDEX `planItems_horse` ON `planItems` (`horseId`,`coveringId`);--> statement-breakpoint
 CREATE INDEX `planItems_covering` ON `planItems` (`coveringId`);--> statement-breakpoint
 CREATE INDEX `planItems_healthRecord` ON `planItems` (`healthRecordId`);--> statement-breakpoint
-CREATE INDEX `planItems_open` ON `planItems` (`dueDate`,`horseId`) WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX `planItems_open` ON `planItems` (`dueDate`,`horseId`,`kind`,`title`,`templateKey`,`coveringId`,`id`) WHERE state = 'open';--> statement-breakpoint
 CREATE TABLE `showResults` (
 	`id` text PRIMARY KEY NOT NULL,
 	`horseId` text NOT NULL,

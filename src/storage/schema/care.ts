@@ -36,8 +36,9 @@ export const healthRecords = sqliteTable(
     index('healthRecords_batch')
       .on(table.batchId)
       .where(sql`batchId IS NOT NULL`),
+    // Covers the due item query, which then reads no table row.
     index('healthRecords_open')
-      .on(table.nextDue, table.horseId)
+      .on(table.nextDue, table.horseId, table.kind, table.product, table.id)
       .where(sql`dueState = 'open'`),
   ],
 );
@@ -61,8 +62,9 @@ export const planItems = sqliteTable(
     index('planItems_horse').on(table.horseId, table.coveringId),
     index('planItems_covering').on(table.coveringId),
     index('planItems_healthRecord').on(table.healthRecordId),
+    // Covers the due item and season queries, which then read no table row.
     index('planItems_open')
-      .on(table.dueDate, table.horseId)
+      .on(table.dueDate, table.horseId, table.kind, table.title, table.templateKey, table.coveringId, table.id)
       .where(sql`state = 'open'`),
   ],
 );
