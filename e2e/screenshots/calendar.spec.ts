@@ -51,7 +51,11 @@ test('reminder notices', async ({ app, t }) => {
   await app.goBack();
   await app.pressControl('tab', t('common:tabs.calendar'));
   await app.captureScreen('calendar/denied-month', 1);
+  await app.pressControl('tab', t('calendar:views.todo'));
+  await app.captureScreen('calendar/denied-todo', 1);
   await configureScheduler(app, { isFailing: true });
+  await app.page.getByText(t('calendar:notice.failedTitle')).waitFor();
+  await app.captureScreen('calendar/failed-todo', 1);
   await app.pressControl('tab', t('common:tabs.settings'));
   await (await app.findControl('button', matchPrefix(t('calendar:notice.failedTitle')))).scrollIntoViewIfNeeded();
   await app.captureScreen('calendar/failed-settings', 1);

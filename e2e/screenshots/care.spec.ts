@@ -1,3 +1,5 @@
+import { format, subMonths } from 'date-fns';
+
 import { matchPrefix } from '../support/AppPage';
 import { test } from '../support/fixtures';
 
@@ -17,7 +19,7 @@ test('empty sections and their editors', async ({ app, t }) => {
   await app.setDatabaseFault(null);
   await app.pressButton(t('common:actions.save'));
   await app.captureScreen('care/health-nothing-due', 1);
-  await app.pressButton(t('care:health.allTypes'));
+  await app.pressButton(t('care:fields.type'));
   await app.pressControl('radio', t('care:kinds.farrier'));
   await app.captureScreen('care/health-no-results', 1);
   for (const section of ['measurements', 'training', 'shows'] as const) {
@@ -79,6 +81,7 @@ test('a foal born in the stable', async ({ app, t }) => {
   await app.typeText(t('care:handling.text'), 'Stood for the farrier.');
   await app.captureScreen('foal/handling-editor', 1);
   await app.pressButton(t('common:actions.save'));
+  await app.page.getByRole('button', { name: 'Stood for the farrier.' }).scrollIntoViewIfNeeded();
   await app.captureScreen('foal/handling-notes', 2);
   await app.pressButton(t('care:plan.add'));
   await app.pressButton(t('common:actions.save'));
@@ -95,8 +98,11 @@ test('a foal added by hand', async ({ app, t }) => {
   await app.page.getByRole('tablist').waitFor();
   await app.pressControl('tab', t('horses:sections.foal'));
   await app.captureScreen('foal/section-empty', 2);
+  await app.pressButton(t('care:plan.addBirthDate'));
+  await app.pickDate(t('horses:fields.birthDate'), format(subMonths(new Date(), 3), 'yyyy-MM-dd'));
+  await app.pressButton(t('horses:editor.save'));
   await app.pressButton(t('care:plan.start'));
-  await app.captureScreen('foal/plan-without-birth-date', 1);
+  await app.captureScreen('foal/plan-started-late', 2);
 });
 
 test('the pregnancy plan', async ({ app, t }) => {
@@ -114,7 +120,7 @@ test('the pregnancy plan', async ({ app, t }) => {
 test('the editors of a stored record and a default plan item', async ({ app, t }) => {
   await app.launchScenario('demo');
   await app.openHorse('Fleur', t('horses:sections.health'));
-  await app.pressButton(matchPrefix(t('care:plan.templates.scanDay14')));
+  await app.pressButton(`${t('care:plan.templates.scanDay14')} ${t('care:due.tomorrow')}`);
   await app.pressButton(t('care:due.open.planItem'));
   await app.captureScreen('plans/default-item-editor', 1);
   await app.pressButton(t('common:actions.close'));

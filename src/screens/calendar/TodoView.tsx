@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
@@ -10,11 +11,10 @@ import { FLASH_LIST_PROPS } from '@/components/lists/RecordList';
 import { EmptyState } from '@/components/states/EmptyState';
 import { QueryView } from '@/components/states/QueryView';
 import { useTodoList } from '@/hooks/calendar';
-import { formatEventDetail, formatEventTitle, formatRelativeDate } from '@/i18n/calendarLabels';
-import { joinFacts } from '@/i18n/formatters';
+import { formatFullDay } from '@/i18n/calendarLabels';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { type CalendarEvent, getEventKey } from '@/models/calendar/calendarEvent';
-import { TODO_GROUPS, type TodoGroup, type TodoList } from '@/models/calendar/todoList';
+import { getEventKey } from '@/models/calendar/calendarEvent';
+import { addCalendarDays, type IsoDate } from '@/models/dates';
 import { BackupReminderNotice } from '@/screens/backup/BackupReminderNotice';
 import { DueItemRow } from '@/screens/care/due/DueItemRow';
 import { useStackNavigation } from '@/screens/routes';
@@ -22,47 +22,30 @@ import { SPACING } from '@/theme/tokens';
 
 import { EventRow } from './EventRow';
 import { ReminderNotice } from './ReminderNotice';
+import { listTodoRows, type TodoRow } from './todoRows';
 
-interface TodoItem {
-  event: CalendarEvent;
-  group: TodoGroup;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-function listTodoItems(todoList: TodoList): TodoItem[] {
-  return TODO_GROUPS.flatMap((group) =>
-    todoList[group].map((event, index, events) => ({
-      event,
-      group,
-      isFirst: index === 0,
-      isLast: index === events.length - 1,
-    })),
-  );
-}
-
-function TodoEventRow({ event }: { event: CalendarEvent }): ReactElement {
+function DayHeading({ date }: { date: IsoDate }): ReactElement {
   const localization = useLocalization();
-  const { today } = localization;
-  if (event.kind === 'dueItem') return <DueItemRow showsHorseName item={event.item} />;
-  // An open foaling window began before today.
-  const date = event.date > today ? event.date : today;
+  const { t, today } = localization;
   return (
-    <EventRow
-      event={event}
-      title={joinFacts(event.horseName, formatEventTitle(localization, event, date))}
-      subtitle={joinFacts(formatRelativeDate(localization, date, today), formatEventDetail(localization, event, date))}
-    />
+    <AppText role="heading" variant="labelStrong" color="secondaryText" style={styles.dayHeading}>
+      {date === addCalendarDays(today, 1) ? t('calendar:tomorrow') : formatFullDay(localization, date)}
+    </AppText>
   );
 }
 
-function TodoListItem({ event, group, isFirst, isLast }: TodoItem): ReactElement {
+function TodoListItem({ event, group, date, isFirstOfGroup, isFirstOfDay, isLastOfDay }: TodoRow): ReactElement {
   const { t } = useLocalization();
   return (
-    <View style={isLast && styles.lastItem}>
-      {isFirst && <Section title={t(`calendar:todo.groups.${group}`)} />}
-      <ListCardSegment isFirst={isFirst} isLast={isLast}>
-        <TodoEventRow event={event} />
+    <View style={isLastOfDay && styles.lastItem}>
+      {isFirstOfGroup && <Section title={t(`calendar:todo.groups.${group}`)} />}
+      {isFirstOfDay && group === 'upcoming' && <DayHeading date={date} />}
+      <ListCardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
+        {event.kind === 'dueItem' ? (
+          <DueItemRow isInTodoList item={event.item} />
+        ) : (
+          <EventRow event={event} date={date} />
+        )}
       </ListCardSegment>
     </View>
   );
@@ -76,7 +59,7 @@ export function TodoView(): ReactElement {
       {(todoList) => (
         <FlashList
           {...FLASH_LIST_PROPS}
-          data={listTodoItems(todoList)}
+          data={listTodoRows(todoList, today)}
           keyExtractor={({ event }) => getEventKey(event)}
           getItemType={({ event }) => event.kind}
           renderItem={({ item }) => <TodoListItem {...item} />}
@@ -108,5 +91,6 @@ export function TodoView(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
+  dayHeading: { paddingBottom: SPACING.sm },
   lastItem: { paddingBottom: SPACING.md },
 });

@@ -3,6 +3,7 @@ import { insertHeat, insertPregnancy } from '@test/factories/breeding';
 import { insertManualEvent } from '@test/factories/calendar';
 import { insertHealthRecord } from '@test/factories/care';
 import { insertMare } from '@test/factories/horses';
+import { insertExam } from '@test/factories/season';
 import { createTestDevice, readAllRows, type TestDevice } from '@test/testDevice';
 import { screen } from '@testing-library/react-native';
 
@@ -107,7 +108,7 @@ describe('the to-do list', () => {
   it('completes an item', async () => {
     await openListWithItemDueToday();
 
-    await pressButton(/done.*Bella · Deworming|Bella · Deworming.*done/i);
+    await pressButton('Done: Bella · Deworming');
     await pressButton('Save');
 
     expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
@@ -116,20 +117,41 @@ describe('the to-do list', () => {
   it('moves an item', async () => {
     const services = await openListWithItemDueToday();
 
-    await pressButton(/^Bella · Deworming/);
+    await pressButton(/^Deworming/);
     await pickDate(services, /^Move/, '2026-01-27');
 
-    expect(screen.getByText('In 4 days · 27 Jan')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Tuesday 27 January' })).toBeOnTheScreen();
+  });
+
+  it('lists the upcoming events of one day under one heading', async () => {
+    const device = await createTestDevice();
+    for (const date of ['2026-01-24', '2026-01-27', '2026-01-24']) await insertManualEvent(device.database, date);
+    await openCalendar(device);
+
+    await pressControl('tab', 'To do');
+
+    expect(screen.getAllByRole('heading', { name: 'Tomorrow' })).toHaveLength(1);
   });
 
   it('skips an item', async () => {
     await openListWithItemDueToday();
 
-    await pressButton(/^Bella · Deworming/);
+    await pressButton(/^Deworming/);
     await pressButton(/^Skip/);
 
     expect(screen.getByText('Nothing to do')).toBeOnTheScreen();
   });
+});
+
+it.each(['Month', 'To do'])('shows the next check of a mare exam under %s', async (viewName) => {
+  const device = await createTestDevice();
+  const mare = await insertMare(device.database);
+  await insertExam(device.database, mare.id, '2026-01-21', { nextCheckDate: '2026-01-23' });
+  await openCalendar(device);
+
+  await pressControl('tab', viewName);
+
+  expect(screen.getByRole('button', { name: /^Mare check/ })).toHaveTextContent(/Bella/);
 });
 
 it('reaches a mare in her foaling window in one tap on the Today card', async () => {

@@ -3,29 +3,33 @@ import { StyleSheet } from 'react-native';
 
 import type { Action } from '@/components/controls/Button';
 import { Touchable } from '@/components/controls/Touchable';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 interface CheckboxProps extends Action {
-  isChecked: boolean;
+  /** `mixed` is the state of a group that is partly selected. */
+  isChecked: boolean | 'mixed';
+  accessibilityHint?: string;
   /** Shown beside the box, as part of its touch target. */
   children?: ReactNode;
 }
 
-export function Checkbox({ label, isChecked, onPress, children }: CheckboxProps): ReactElement {
+function getCheckboxIcon(isChecked: CheckboxProps['isChecked']): IconName {
+  if (isChecked === 'mixed') return 'minus-box';
+  return isChecked ? 'checkbox-marked' : 'checkbox-blank-outline';
+}
+
+export function Checkbox({ label, isChecked, accessibilityHint, onPress, children }: CheckboxProps): ReactElement {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
+      accessibilityHint={accessibilityHint}
       aria-checked={isChecked}
       onPress={() => onPress()}
       style={styles.checkbox}
     >
-      <Icon
-        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={28}
-        color={isChecked ? 'primary' : 'secondaryText'}
-      />
+      <Icon name={getCheckboxIcon(isChecked)} size={28} color={isChecked ? 'primary' : 'secondaryText'} />
       {children}
     </Touchable>
   );

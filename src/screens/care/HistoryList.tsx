@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { type Action, Button } from '@/components/controls/Button';
 import { FloatingAddButton } from '@/components/controls/FloatingAddButton';
 import type { IconName } from '@/components/Icon';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
-import { Column } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { RecordList } from '@/components/lists/RecordList';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useLocalization } from '@/i18n/LocalizationProvider';
+import { SPACING } from '@/theme/tokens';
 
 interface EmptyHistoryProps {
   icon: IconName;
@@ -33,18 +35,24 @@ interface HistoryListProps<Item> {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;
   addAction: Action;
-  filterAction?: Action;
+  /** Shown beside the heading of the history. */
+  filter?: ReactElement;
   emptyState?: ReactElement;
 }
 
 /** The layout of a record section of Horse detail: a summary, a virtualised history and the add button. */
 export function HistoryList<Item extends { id: string }>(props: HistoryListProps<Item>): ReactElement {
-  const { summary, addAction, filterAction, ...listProps } = props;
+  const { summary, addAction, filter, ...listProps } = props;
   const { t } = useLocalization();
   const header = (
     <Column>
       {summary}
-      <Section title={t('care:history')} action={filterAction} />
+      <View style={filter && styles.headingWithFilter}>
+        <Row justify="space-between">
+          <Section title={t('care:history')} />
+          {filter}
+        </Row>
+      </View>
     </Column>
   );
   return (
@@ -54,3 +62,7 @@ export function HistoryList<Item extends { id: string }>(props: HistoryListProps
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  headingWithFilter: { paddingBottom: SPACING.sm },
+});

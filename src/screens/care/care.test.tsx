@@ -76,7 +76,7 @@ describe('Health', () => {
     await launchApp(services);
     await openHorse('Bella', 'Health');
 
-    await pressButton('All types');
+    await pressButton('Type');
     await pressControl('radio', 'Farrier');
 
     expect(screen.getByText(/^(Paste|Trim)$/)).toHaveTextContent('Trim');
@@ -118,6 +118,18 @@ describe('Batch treatment', () => {
     const { database, mare, foal } = await treatAllHorses();
 
     expect((await readAllRows(database)).healthRecords).toMatchObject([{ horseId: mare.id }, { horseId: foal.id }]);
+  });
+
+  it('shows "Select all" as mixed for a partial selection', async () => {
+    const { services, database } = await createStable();
+    await insertFoal(database);
+    await launchApp(services);
+    await pressButton('More actions');
+    await pressButton('Treat several horses');
+
+    await pressControl('checkbox', 'Bella');
+
+    expect(screen.getByRole('checkbox', { name: 'Select all' })).toBePartiallyChecked();
   });
 
   it('is undone from its confirmation', async () => {
@@ -218,6 +230,27 @@ describe('Foal', () => {
     await openFoalPlan({ isFoal: false });
 
     expect(screen.getByRole('checkbox', { name: 'Weaning' })).toBeOnTheScreen();
+  });
+
+  it('opens the horse editor when the default plan lacks a birth date', async () => {
+    const { services, database } = await createTestDevice();
+    await insertFoal(database, { birthDate: null });
+    await launchApp(services);
+    await openHorse('Cinnamon', 'Foal');
+
+    await pressButton('Enter the full date of birth');
+
+    expect(screen.getByDisplayValue('Cinnamon')).toBeOnTheScreen();
+  });
+
+  it('lists a new handling note', async () => {
+    await openFoalPlan();
+
+    await pressButton('Add note');
+    await typeText('Note', 'Stood for the farrier.');
+    await pressButton('Save');
+
+    expect(screen.getByText('Stood for the farrier.')).toBeOnTheScreen();
   });
 
   it('links to the twin', async () => {

@@ -23,7 +23,7 @@ const MIN_PADDED_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE + 2 * (SPACING.lg + SPAC
 
 export function MonthCard(props: MonthGridProps): ReactElement {
   const { t, today, formatDateFields } = useLocalization();
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const month = getMonth(props.selectedDate);
@@ -77,7 +77,7 @@ export function MonthCard(props: MonthGridProps): ReactElement {
           <MonthGrid {...props} />
         </View>
       </GestureDetector>
-      <Legend />
+      {!isCompact && <Legend />}
       {isPickerOpen && <MonthPickerSheet value={month} onChange={selectMonth} onClose={() => setIsPickerOpen(false)} />}
     </View>
   );

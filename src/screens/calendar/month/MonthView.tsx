@@ -1,28 +1,32 @@
+import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/controls/Chip';
+import { Chip, ChipScroller } from '@/components/controls/Chip';
 import { FloatingAddButton } from '@/components/controls/FloatingAddButton';
 import { Section } from '@/components/layout/Section';
-import { Column, Row } from '@/components/layout/Stack';
-import { RecordList } from '@/components/lists/RecordList';
+import { Column } from '@/components/layout/Stack';
+import { ListCardSegment } from '@/components/lists/ListCard';
+import { FLASH_LIST_PROPS } from '@/components/lists/RecordList';
 import { EmptySection } from '@/components/states/EmptyState';
 import { QueryView } from '@/components/states/QueryView';
 import { useMonthEvents } from '@/hooks/calendar';
 import { useLinkedHorse } from '@/hooks/horses';
-import { formatEventDetail, formatEventTitle, formatFullDay } from '@/i18n/calendarLabels';
-import { formatDueStatus } from '@/i18n/careLabels';
-import { joinFacts } from '@/i18n/formatters';
+import { formatFullDay } from '@/i18n/calendarLabels';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { type CalendarEvent, getEventKey, isEventOverdue } from '@/models/calendar/calendarEvent';
+import { type CalendarEvent, getEventKey } from '@/models/calendar/calendarEvent';
 import { listCalendarHorses } from '@/models/calendar/calendarHorses';
 import { getMonth, selectDayEvents } from '@/models/calendar/month';
 import type { IsoDate } from '@/models/dates';
 import type { HorseSummary } from '@/models/horses/horse';
 import { HorsePickerSheet } from '@/screens/horses/HorsePickerSheet';
 import { useStackNavigation } from '@/screens/routes';
+import { useTheme } from '@/theme/ThemeProvider';
+import { SPACING } from '@/theme/tokens';
 
 import { EventRow } from '../EventRow';
 import { ReminderNotice } from '../ReminderNotice';
+import { Legend } from './Legend';
 import { MonthCard } from './MonthCard';
 
 interface MonthViewProps {
@@ -63,23 +67,10 @@ function HorseFilter({
   );
 }
 
-function DayEventRow({ event, date }: { event: CalendarEvent; date: IsoDate }): ReactElement {
-  const localization = useLocalization();
-  const detail = isEventOverdue(event, localization.today)
-    ? formatDueStatus(localization, event.date)
-    : formatEventDetail(localization, event, date);
-  return (
-    <EventRow
-      event={event}
-      title={formatEventTitle(localization, event, date)}
-      subtitle={joinFacts(event.horseName, detail)}
-    />
-  );
-}
-
 export function MonthView({ selectedDate, filterHorseId, onSelectDate, onFilterChange }: MonthViewProps): ReactElement {
   const localization = useLocalization();
   const { t, today } = localization;
+  const { isCompact } = useTheme();
   const navigation = useStackNavigation();
   const eventsQuery = useMonthEvents(getMonth(selectedDate));
   const filterHorse = useLinkedHorse(filterHorseId);
@@ -89,25 +80,35 @@ export function MonthView({ selectedDate, filterHorseId, onSelectDate, onFilterC
 
   function renderMonth(monthEvents: CalendarEvent[]): ReactElement {
     const events = filterHorse ? monthEvents.filter(({ horseId }) => horseId === filterHorse.id) : monthEvents;
+    const dayEvents = selectDayEvents(events, selectedDate);
     const header = (
       <Column>
         <ReminderNotice />
-        <Row>
-          <HorseFilter horse={filterHorse} onChange={onFilterChange} />
+        <ChipScroller>
           <Chip icon="calendar-today" label={t('calendar:today')} onPress={() => onSelectDate(today)} />
-        </Row>
+          <HorseFilter horse={filterHorse} onChange={onFilterChange} />
+        </ChipScroller>
         <MonthCard events={events} selectedDate={selectedDate} onSelectDate={onSelectDate} />
         <Section title={formatFullDay(localization, selectedDate)} />
       </Column>
     );
     return (
       <>
-        <RecordList
-          header={header}
-          items={selectDayEvents(events, selectedDate).map((event) => ({ id: getEventKey(event), event }))}
-          renderRow={({ event }) => <DayEventRow event={event} date={selectedDate} />}
+        <FlashList
+          {...FLASH_LIST_PROPS}
+          data={dayEvents}
+          keyExtractor={getEventKey}
+          renderItem={({ item, index }) => (
+            <ListCardSegment isFirst={index === 0} isLast={index === dayEvents.length - 1}>
+              <EventRow event={item} date={selectedDate} />
+            </ListCardSegment>
+          )}
+          ListHeaderComponent={header}
           // While another month loads, `events` are still those of the previous one.
-          emptyState={eventsQuery.isPlaceholderData ? undefined : <EmptySection message={emptyMessage} />}
+          ListEmptyComponent={eventsQuery.isPlaceholderData ? null : <EmptySection message={emptyMessage} />}
+          // Inside the month card, a compact layout's legend would push the day list off the screen.
+          ListFooterComponent={isCompact ? <Legend /> : null}
+          ListFooterComponentStyle={styles.footer}
         />
         <FloatingAddButton
           label={t('calendar:editor.add')}
@@ -119,3 +120,7 @@ export function MonthView({ selectedDate, filterHorseId, onSelectDate, onFilterC
 
   return <QueryView query={eventsQuery}>{renderMonth}</QueryView>;
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.lg },
+});

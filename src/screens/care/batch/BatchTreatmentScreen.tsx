@@ -42,6 +42,8 @@ function HorseSelection({ horses }: { horses: readonly HorseListItem[] }): React
     matchesHorseFilters(horse, HORSE_GROUP_FILTERS[group]),
   );
   const isSelected = ({ id }: HorseListItem): boolean => selectedIds.has(id);
+  const areAllSelected = visibleHorses.every(isSelected);
+  const isPartlySelected = !areAllSelected && visibleHorses.some(isSelected);
 
   /** Selects `toggledHorses`, or deselects them if all are selected. */
   function toggleHorses(toggledHorses: readonly HorseListItem[]): void {
@@ -68,7 +70,7 @@ function HorseSelection({ horses }: { horses: readonly HorseListItem[] }): React
         <View style={styles.selectAll}>
           <Checkbox
             label={t('care:batch.selectAll')}
-            isChecked={visibleHorses.every(isSelected)}
+            isChecked={isPartlySelected ? 'mixed' : areAllSelected}
             onPress={() => toggleHorses(visibleHorses)}
           >
             <View style={styles.selectAllTexts}>

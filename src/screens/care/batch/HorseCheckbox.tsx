@@ -23,18 +23,25 @@ interface HorseCheckboxProps {
 export function HorseCheckbox({ horse, isChecked, onPress }: HorseCheckboxProps): ReactElement {
   const localization = useLocalization();
   const { isCompact } = useTheme();
+  const description = joinFacts(formatSex(localization, horse), formatHorseAge(localization, horse));
+  const pregnancyLabel = horse.mareState?.activeCovering?.isConfirmed
+    ? localization.t('breeding:status.confirmed')
+    : null;
   return (
-    <Checkbox label={horse.name} isChecked={isChecked} onPress={onPress}>
+    <Checkbox
+      label={horse.name}
+      accessibilityHint={joinFacts(description, pregnancyLabel)}
+      isChecked={isChecked}
+      onPress={onPress}
+    >
       {!isCompact && <HorseAvatar horse={horse} size={42} />}
       <View style={styles.texts}>
         <Row>
           <AppText variant="subheading">{horse.name}</AppText>
-          {horse.mareState?.activeCovering?.isConfirmed && (
-            <Badge tone="warning" label={localization.t('breeding:status.confirmed')} />
-          )}
+          {pregnancyLabel !== null && <Badge tone="warning" label={pregnancyLabel} />}
         </Row>
         <AppText variant="detail" color="secondaryText">
-          {joinFacts(formatSex(localization, horse), formatHorseAge(localization, horse))}
+          {description}
         </AppText>
       </View>
     </Checkbox>

@@ -18,24 +18,27 @@ export function getDueColor(dueDate: IsoDate, today: IsoDate): ContentColor {
   return dueDate === today ? 'warning' : 'secondaryText';
 }
 
-/** Set `showsHorseName` in a list that covers several horses. */
-export function DueItemRow({
-  item,
-  showsHorseName = false,
-}: {
+interface DueItemRowProps {
   item: DueItem;
-  showsHorseName?: boolean;
-}): ReactElement {
+  /** The to-do list has the date in its headings, so its rows show the horse's name instead. */
+  isInTodoList?: boolean;
+}
+
+export function DueItemRow({ item, isInTodoList = false }: DueItemRowProps): ReactElement {
   const localization = useLocalization();
   const { t, today } = localization;
   const showMenu = useShowMenu();
   const { openItem, completeItem, moveItem, skipItem } = useDueItemActions();
-  const title = joinFacts(showsHorseName && item.horseName, formatDueTitle(localization, item));
+  const isOverdue = item.dueDate < today;
+  const showsStatus = isOverdue || !isInTodoList;
+  const horseName = isInTodoList ? item.horseName : null;
+  const title = formatDueTitle(localization, item);
+  const fullTitle = joinFacts(horseName, title);
   const tile = HEALTH_KIND_ICONS[item.kind];
 
   function showItemMenu(): void {
     showMenu({
-      title,
+      title: fullTitle,
       items: [
         { icon: 'calendar-arrow-right', label: t('care:due.move'), onPress: () => moveItem(item) },
         { icon: 'debug-step-over', label: t('care:due.skip'), onPress: () => skipItem(item) },
@@ -47,17 +50,17 @@ export function DueItemRow({
   return (
     <ListRow
       title={title}
-      subtitle={formatDueStatus(localization, item.dueDate)}
-      subtitleColor={getDueColor(item.dueDate, today)}
-      tile={item.dueDate < today ? { ...tile, tone: 'error' } : tile}
+      subtitle={joinFacts(horseName, showsStatus && formatDueStatus(localization, item.dueDate))}
+      subtitleColor={showsStatus ? getDueColor(item.dueDate, today) : 'secondaryText'}
+      tile={isOverdue ? { ...tile, tone: 'error' } : tile}
       onPress={showItemMenu}
       trailing={
         <Button
           variant="outline"
           size="small"
           icon="check"
-          label={t('common:actions.done')}
-          accessibilityLabel={t('care:due.complete', { title })}
+          label={t('care:due.done')}
+          accessibilityLabel={t('care:due.complete', { title: fullTitle })}
           onPress={() => completeItem(item)}
         />
       }

@@ -12,6 +12,7 @@ import type { FoalingDetail } from '@/models/foaling/foaling';
 import { listMilestones } from '@/models/foaling/milestones';
 import type { Horse } from '@/models/horses/horse';
 import { describeMilestone } from '@/screens/foaling/foalingLabels';
+import { useOpenHorse } from '@/screens/horses/useOpenHorse';
 import { useStackNavigation } from '@/screens/routes';
 
 function listMilestoneFacts(localization: Localization, foaling: FoalingDetail, birthId: string): Fact[] {
@@ -33,6 +34,7 @@ export function BirthDetails({
   const localization = useLocalization();
   const { t, formatTime } = localization;
   const navigation = useStackNavigation();
+  const openHorse = useOpenHorse();
   const birth = foaling?.births.find(({ foalId }) => foalId === foal.id);
   const facts: Fact[] = [
     {
@@ -44,7 +46,7 @@ export function BirthDetails({
     facts.push({
       label: t('care:foal.twin'),
       value: twin.name,
-      onPress: () => navigation.push('HorseDetail', { horseId: twin.id, section: 'foal' }),
+      onPress: () => openHorse(twin.id, 'foal'),
     });
   }
   if (foaling && birth) {

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/controls/Button';
-import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/lists/ListRow';
 import { RecordList } from '@/components/lists/RecordList';
-import { useAction } from '@/components/overlays/useAction';
 import { EmptySection } from '@/components/states/EmptyState';
 import { QueryView } from '@/components/states/QueryView';
-import { useCareCommands, useFoalOverview } from '@/hooks/care';
+import { useFoalOverview } from '@/hooks/care';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { FoalOverview } from '@/models/care/foalOverview';
 import type { HorseDetail } from '@/models/horses/horseDetail';
@@ -19,30 +15,11 @@ import { FoalSaleControls } from '@/screens/sales/FoalSaleControls';
 
 import { PlanSection } from '../plan/PlanSection';
 import { BirthDetails } from './BirthDetails';
+import { DefaultPlanCard } from './DefaultPlanCard';
 import { GrowthCard } from './GrowthCard';
 
-function DefaultPlanCard({ foalId }: { foalId: string }): ReactElement {
-  const { t } = useLocalization();
-  const { runAction, isRunning } = useAction();
-  const { startFoalPlan } = useCareCommands();
-  return (
-    <Card>
-      <AppText variant="detail" color="secondaryText">
-        {t('care:plan.startMessage')}
-      </AppText>
-      <Button
-        size="small"
-        icon="calendar-check-outline"
-        label={t('care:plan.start')}
-        isBusy={isRunning}
-        onPress={() => runAction(() => startFoalPlan(foalId))}
-      />
-    </Card>
-  );
-}
-
 function FoalView({ foal, overview }: { foal: HorseDetail; overview: FoalOverview }): ReactElement {
-  const { planItems, handlingNotes } = overview;
+  const { birthDate, planItems, handlingNotes } = overview;
   const { t, formatDate } = useLocalization();
   const navigation = useStackNavigation();
   const openNote = (recordId?: string): void =>
@@ -53,7 +30,9 @@ function FoalView({ foal, overview }: { foal: HorseDetail; overview: FoalOvervie
       <FoalSaleControls horse={foal} />
       <GrowthCard foal={foal} overview={overview} />
       <PlanSection title={t('care:plan.foalTitle')} items={planItems} owner={{ horseId: foal.id, coveringId: null }}>
-        {planItems.every(({ templateKey }) => templateKey === null) && <DefaultPlanCard foalId={foal.id} />}
+        {planItems.every(({ templateKey }) => templateKey === null) && (
+          <DefaultPlanCard foalId={foal.id} hasBirthDate={birthDate !== null} />
+        )}
       </PlanSection>
       <BirthDetails foal={foal} overview={overview} />
       <Section title={t('care:handling.title')} action={{ label: t('care:handling.add'), onPress: openNote }} />

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
-import { EmptySection } from '@/components/states/EmptyState';
+import { Column } from '@/components/layout/Stack';
 import { formatDailyGain, formatMetricValue } from '@/i18n/careLabels';
 import type { Localization } from '@/i18n/localization';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -39,7 +39,12 @@ export function GrowthCard({ foal, overview }: { foal: Horse; overview: FoalOver
   return (
     <Card isRaised>
       {lastDate === undefined ? (
-        <EmptySection message={t('care:foal.noWeights')} />
+        <Column gap="xs">
+          <AppText variant="heading">{t('care:measurements.metrics.weightKg')}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            {t('care:foal.noWeights')}
+          </AppText>
+        </Column>
       ) : (
         <>
           <MetricChart

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { FilterChip } from '@/components/controls/FilterChip';
 import { createOptions } from '@/components/controls/option';
 import { Section } from '@/components/layout/Section';
 import { ListCard } from '@/components/lists/ListCard';
-import { OptionSheet } from '@/components/overlays/OptionSheet';
 import { EmptySection } from '@/components/states/EmptyState';
 import { QueryView } from '@/components/states/QueryView';
 import { useHealthOverview } from '@/hooks/care';
@@ -48,13 +48,10 @@ function HealthView({ horse, dueItems, records }: HealthViewProps): ReactElement
   const { t } = useLocalization();
   const navigation = useStackNavigation();
   const [kindFilter, setKindFilter] = useState<HealthKind | null>(null);
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
   const visibleRecords = useMemo(
     () => records.filter(({ kind }) => kindFilter === null || kind === kindFilter),
     [kindFilter, records],
   );
-  const formatFilter = (kind: HealthKind | null): string =>
-    kind === null ? t('care:health.allTypes') : t(`care:kinds.${kind}`);
   const hasReminders = horse.archiveDate === null && !horse.isPedigreeOnly;
   const addAction = {
     label: t('care:health.add'),
@@ -72,25 +69,21 @@ function HealthView({ horse, dueItems, records }: HealthViewProps): ReactElement
     );
   }
   return (
-    <>
-      <HistoryList
-        summary={hasReminders && <DueItemSection dueItems={dueItems} />}
-        items={visibleRecords}
-        renderRow={(record) => <HealthRecordRow record={record} />}
-        addAction={addAction}
-        filterAction={{ label: formatFilter(kindFilter), onPress: () => setIsFilterOpen(true) }}
-        emptyState={<EmptySection message={kindFilter ? t('care:health.noMatches') : t('care:health.noHistory')} />}
-      />
-      {isFilterOpen && (
-        <OptionSheet
+    <HistoryList
+      summary={hasReminders && <DueItemSection dueItems={dueItems} />}
+      items={visibleRecords}
+      renderRow={(record) => <HealthRecordRow record={record} />}
+      addAction={addAction}
+      filter={
+        <FilterChip
           label={t('care:fields.type')}
-          options={createOptions([null, ...HEALTH_KINDS], formatFilter)}
+          options={createOptions(HEALTH_KINDS, (kind) => t(`care:kinds.${kind}`))}
           value={kindFilter}
           onChange={setKindFilter}
-          onClose={() => setIsFilterOpen(false)}
         />
-      )}
-    </>
+      }
+      emptyState={<EmptySection message={kindFilter ? t('care:health.noMatches') : t('care:health.noHistory')} />}
+    />
   );
 }
 

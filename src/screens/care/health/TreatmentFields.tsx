@@ -6,8 +6,8 @@ import { createOptions } from '@/components/controls/option';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { RadioField } from '@/components/form/ChoiceFields';
 import { DateField } from '@/components/form/DateField';
+import { DayCountField } from '@/components/form/DayCountField';
 import { FieldRow } from '@/components/form/FieldRow';
-import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useFieldChange } from '@/components/form/useFieldChange';
 import { Column } from '@/components/layout/Stack';
@@ -107,13 +107,11 @@ export function TreatmentFields({ form, nextDueHint }: TreatmentFieldsProps): Re
       <NextDueField form={form} nextDueHint={nextDueHint} />
       <FieldRow>
         <TextField control={control} name="dose" label={t('care:health.dose')} autoCapitalize="none" />
-        <NumberField
+        <DayCountField
           control={control}
           name="withdrawalDays"
           label={t('care:health.withdrawal')}
           limits={WITHDRAWAL_LIMITS_DAYS}
-          unit={t('common:units.days')}
-          isInteger
         />
       </FieldRow>
       <TextField control={control} name="notes" label={t('common:fields.notes')} multiline />

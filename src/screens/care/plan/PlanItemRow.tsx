@@ -94,7 +94,7 @@ export function PlanItemRow({ item }: { item: PlanItem }): ReactElement {
       isChecked={state === 'done'}
       onPress={() => runAction(state === 'done' ? uncheckItem : checkItem)}
     >
-      {isCompact && <AppText variant="label">{t('common:actions.done')}</AppText>}
+      {isCompact && <AppText variant="label">{t('care:due.done')}</AppText>}
     </Checkbox>
   );
   return (

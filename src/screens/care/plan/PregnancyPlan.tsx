@@ -16,8 +16,12 @@ export function PregnancyPlan({ covering }: { covering: Covering }): ReactElemen
     <QueryView query={usePlanItems(owner)}>
       {(items) =>
         (items.length > 0 || covering.pregnancyState === 'confirmed') && (
-          <PlanSection title={t('care:plan.pregnancyTitle')} items={items} owner={isOpen ? owner : null}>
-            {covering.pregnancyState === 'unknown' && <EmptySection message={t('care:plan.afterConfirmation')} />}
+          <PlanSection
+            title={t('care:plan.pregnancyTitle')}
+            items={items}
+            owner={isOpen ? owner : null}
+            hint={covering.pregnancyState === 'unknown' ? t('care:plan.afterConfirmation') : undefined}
+          >
             {items.length === 0 && <EmptySection message={t('care:plan.empty')} />}
           </PlanSection>
         )

@@ -13,13 +13,10 @@ import { useStackNavigation } from '@/screens/routes';
 
 import { NotesPreview } from '../NotesPreview';
 
-function Placing({ result }: { result: ShowResult }): ReactElement | null {
-  const localization = useLocalization();
-  const label = formatPlacing(localization, result);
-  if (label === null) return null;
-  if (!isWin(result)) return <AppText variant="label">{label}</AppText>;
+function GoldBadge({ label }: { label: string }): ReactElement {
+  const { t } = useLocalization();
   return (
-    <View role="img" aria-label={localization.t('care:shows.goldBadge', { result: label })}>
+    <View role="img" aria-label={t('care:shows.goldBadge', { result: label })}>
       <Badge tone="gold" icon="seal" label={label} />
     </View>
   );
@@ -27,8 +24,10 @@ function Placing({ result }: { result: ShowResult }): ReactElement | null {
 
 export function ShowResultRow({ result }: { result: ShowResult }): ReactElement {
   const { id, horseId, showName, date, discipline, className, notes } = result;
-  const { t, formatDate } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatDate } = localization;
   const navigation = useStackNavigation();
+  const placingLabel = formatPlacing(localization, result);
   return (
     <ListRow
       tile={isWin(result) ? { icon: 'trophy', tone: 'warning' } : { icon: 'flag-checkered', tone: 'neutral' }}
@@ -36,11 +35,11 @@ export function ShowResultRow({ result }: { result: ShowResult }): ReactElement 
       subtitle={joinFacts(t(`care:shows.disciplines.${discipline}`), className)}
       onPress={() => navigation.navigate('ShowResultEditor', { horseId, recordId: id })}
     >
-      <Row gap="md">
+      <Row>
         <AppText variant="detail" color="secondaryText">
-          {formatDate(date)}
+          {joinFacts(formatDate(date), !isWin(result) && placingLabel)}
         </AppText>
-        <Placing result={result} />
+        {isWin(result) && placingLabel !== null && <GoldBadge label={placingLabel} />}
       </Row>
       <NotesPreview notes={notes} />
     </ListRow>
