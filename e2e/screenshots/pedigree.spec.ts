@@ -21,7 +21,7 @@ test('half-siblings by a typed name', async ({ app, t }) => {
   await app.pressControl('radio', 'Amálka');
   await app.captureScreen('pedigree/planner-names', 2);
   await app.pressButton(t('pedigree:links.merge'));
-  await app.captureScreen('pedigree/planner-linked', 1);
+  await app.captureScreen('pedigree/planner-linked', 2);
 });
 
 test('a filled pedigree and test results', async ({ app, page, t }) => {
@@ -34,8 +34,9 @@ test('a filled pedigree and test results', async ({ app, page, t }) => {
   await app.pressButton(t('common:actions.close'));
   await app.pressButton(t('pedigree:chart.open'));
   await app.captureScreen('pedigree/pedigree', 2);
+  await app.pressButton(t('pedigree:chart.generations', { count: 3 }));
   await app.pressControl('radio', t('pedigree:chart.generations', { count: 5 }));
-  await app.captureScreen('pedigree/pedigree-five-generations', 1);
+  await app.captureScreen('pedigree/pedigree-five-generations', 2);
 });
 
 test('an empty and a failing pedigree', async ({ app, t }) => {

@@ -4,16 +4,16 @@ import { Notice } from '@/components/Notice';
 import { useMatingPlan } from '@/hooks/pedigree';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { describeCompleteness, formatInbreeding } from '@/i18n/pedigreeLabels';
-import { useStackNavigation } from '@/screens/routes';
 
 import { GeneticWarnings } from './GeneticWarnings';
 import { getInbreedingTone } from './riskTones';
+import { useOpenPlanner } from './useOpenPlanner';
 
 /** The planner's result in brief, for the covering form. */
 export function MatingNotices({ sireId, damId }: { sireId: string; damId: string }): ReactElement | null {
   const localization = useLocalization();
   const { t } = localization;
-  const navigation = useStackNavigation();
+  const openPlanner = useOpenPlanner();
   const { data: plan, isError, isPlaceholderData, refetch } = useMatingPlan(sireId, damId);
 
   if (isError) {
@@ -35,7 +35,7 @@ export function MatingNotices({ sireId, damId }: { sireId: string; damId: string
         message={describeCompleteness(localization, inbreeding)}
         action={{
           label: plan.suggestions.length > 0 ? t('pedigree:links.review') : t('pedigree:planner.details'),
-          onPress: () => navigation.push('MatingPlanner', { mareId: damId, stallionId: sireId }),
+          onPress: () => openPlanner({ mareId: damId, stallionId: sireId }),
         }}
       />
       <GeneticWarnings plan={plan} />

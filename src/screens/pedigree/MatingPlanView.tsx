@@ -20,9 +20,10 @@ interface MatingPlanViewProps {
   mareId: string;
   stallionId: string;
   onChangeHorse: (sex: 'mare' | 'stallion') => void;
+  onCompare: () => void;
 }
 
-export function MatingPlanView({ mareId, stallionId, onChangeHorse }: MatingPlanViewProps): ReactElement {
+export function MatingPlanView({ mareId, stallionId, onChangeHorse, onCompare }: MatingPlanViewProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useStackNavigation();
   const planQuery = useMatingPlan(stallionId, mareId);
@@ -51,12 +52,7 @@ export function MatingPlanView({ mareId, stallionId, onChangeHorse }: MatingPlan
               suggestions={plan.suggestions}
             />
             <GeneticRiskSection plan={plan} />
-            <Button
-              variant="text"
-              icon="sort-ascending"
-              label={t('pedigree:planner.compare')}
-              onPress={() => navigation.push('MatingPlanner', { mareId })}
-            />
+            <Button variant="text" icon="sort-ascending" label={t('pedigree:planner.compare')} onPress={onCompare} />
           </ScrollContent>
           {!isCoveringEditorOpen && (
             <BottomBar>

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/controls/Button';
 import { StackScreen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { useGoBack } from '@/components/layout/useGoBack';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { listAvailableStallions } from '@/models/horses/horseList';
@@ -14,14 +15,22 @@ import { type RouteProps, useStackNavigation } from '@/screens/routes';
 
 import { MatingPlanView } from './MatingPlanView';
 import { StallionRanking } from './StallionRanking';
+import { useOpenPlanner } from './useOpenPlanner';
 
 const CANDIDATE_SELECTORS = { mare: listAvailableMares, stallion: listAvailableStallions };
 
 export function MatingPlannerScreen({ route }: RouteProps<'MatingPlanner'>): ReactElement {
-  const { mareId, stallionId } = route.params;
+  const { mareId, stallionId, rankedMareId } = route.params;
   const { t } = useLocalization();
   const navigation = useStackNavigation();
+  const openPlanner = useOpenPlanner();
+  const goBack = useGoBack();
   const [pickerSex, setPickerSex] = useState<'mare' | 'stallion' | null>(null);
+
+  function openRanking(): void {
+    if (mareId === rankedMareId) goBack();
+    else openPlanner({ mareId });
+  }
 
   function renderContent(): ReactElement {
     if (mareId === undefined) {
@@ -35,7 +44,9 @@ export function MatingPlannerScreen({ route }: RouteProps<'MatingPlanner'>): Rea
       );
     }
     if (stallionId === undefined) return <StallionRanking mareId={mareId} />;
-    return <MatingPlanView mareId={mareId} stallionId={stallionId} onChangeHorse={setPickerSex} />;
+    return (
+      <MatingPlanView mareId={mareId} stallionId={stallionId} onChangeHorse={setPickerSex} onCompare={openRanking} />
+    );
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import type { Action } from '@/components/controls/Button';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { joinFacts } from '@/i18n/formatters';
@@ -11,6 +12,49 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_VARIANTS } from '@/theme/tokens';
 
 const ROLE_TONES = { sire: 'info', dam: 'accent' } as const;
+const ROLE_ICONS = { sire: 'gender-male', dam: 'gender-female' } as const;
+
+interface AddBoxProps extends Action {
+  accessibilityLabel: string;
+  width: number;
+}
+
+export function AddBox({ label, accessibilityLabel, width, onPress }: AddBoxProps): ReactElement {
+  const { colors, textScale } = useTheme();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.box, styles.outlined, { width, borderColor: colors.inputBorder }]}
+    >
+      <View style={styles.titleRow}>
+        <Icon name="plus" size={16 * textScale} color="primary" />
+        <AppText variant="label" color="primary">
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** A slot that cannot be filled before its offspring is. It only shows the chart's shape, so screen readers skip it. */
+function PlaceholderBox({ role, width }: Pick<PedigreeSlot, 'role'> & { width: number }): ReactElement {
+  const { t } = useLocalization();
+  const { colors, textScale } = useTheme();
+  return (
+    <View
+      aria-hidden
+      style={[styles.box, styles.placeholder, { width, backgroundColor: colors.card, borderColor: colors.divider }]}
+    >
+      <View style={styles.titleRow}>
+        <Icon name={ROLE_ICONS[role]} size={16 * textScale} color={ROLE_TONES[role]} />
+        <AppText variant="detail" color="secondaryText">
+          {t(`horses:fields.${role}`)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
 
 interface PedigreeBoxProps {
   slot: PedigreeSlot;
@@ -22,28 +66,30 @@ export function PedigreeBox({ slot, width, onPress }: PedigreeBoxProps): ReactEl
   const { role, offspring, horse, name, isShared } = slot;
   const { t } = useLocalization();
   const { colors, textScale } = useTheme();
-  if (!horse && !offspring) return <View style={[styles.box, styles.inert, { width, backgroundColor: colors.card }]} />;
+  if (!horse && !offspring) return <PlaceholderBox role={role} width={width} />;
 
-  const tone = isShared ? 'warning' : ROLE_TONES[role];
-  const title = name ?? t(`pedigree:chart.add.${role}`);
-  const caption = name !== null && !horse ? t('pedigree:chart.nameOnly') : horse?.birthDate?.slice(0, 4);
   const position = offspring
     ? t(`pedigree:chart.parentOf.${role}`, { name: offspring.name })
     : t(`horses:fields.${role}`);
+  if (name === null) {
+    const label = t(`pedigree:chart.add.${role}`);
+    return <AddBox label={label} accessibilityLabel={`${position}: ${label}`} width={width} onPress={onPress} />;
+  }
+
+  const tone = isShared ? 'warning' : ROLE_TONES[role];
+  const caption = horse ? horse.birthDate?.slice(0, 4) : t('pedigree:chart.nameOnly');
   const surfaceStyle = horse
     ? { backgroundColor: colors.tones[tone].background }
-    : { ...styles.outlined, borderColor: name === null ? colors.inputBorder : colors.tones[tone].text };
-
+    : [styles.outlined, { borderColor: colors.tones[tone].text }];
   return (
     <Touchable
-      aria-label={joinFacts(`${position}: ${title}`, caption, isShared && t('pedigree:chart.shared'))}
+      aria-label={joinFacts(`${position}: ${name}`, caption, isShared && t('pedigree:chart.shared'))}
       onPress={() => onPress()}
       style={[styles.box, surfaceStyle, { width }]}
     >
       <View style={styles.titleRow}>
-        {name === null && <Icon name="plus" size={16 * textScale} color="primary" />}
-        <AppText variant="label" color={name === null ? 'primary' : tone} style={name !== null && styles.name}>
-          {title}
+        <AppText variant="label" color={tone} style={styles.name}>
+          {name}
         </AppText>
         {isShared && <Icon name="star" size={14 * textScale} color={tone} />}
       </View>
@@ -61,10 +107,10 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     borderRadius: RADIUS.tile,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  inert: { opacity: 0.6 },
+  placeholder: { borderWidth: 1 },
   outlined: { borderWidth: 1, borderStyle: 'dashed' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { fontFamily: TEXT_VARIANTS.subheading.fontFamily },

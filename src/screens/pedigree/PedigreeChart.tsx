@@ -3,19 +3,20 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '@/components/AppText';
 import { createOptions } from '@/components/controls/option';
-import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { CONTENT_PADDING } from '@/components/layout/ScrollContent';
 import { Section } from '@/components/layout/Section';
 import { useShowMenu } from '@/components/overlays/MenuProvider';
+import { OptionSheet } from '@/components/overlays/OptionSheet';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { describeParentTarget } from '@/i18n/pedigreeLabels';
 import type { LinkSuggestion } from '@/models/pedigree/linkSuggestions';
 import { GENERATION_COUNTS, type PedigreeSlot } from '@/models/pedigree/pedigree';
+import { useOpenHorse } from '@/screens/horses/useOpenHorse';
 import { useStackNavigation } from '@/screens/routes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
-import { PedigreeBox } from './PedigreeBox';
+import { AddBox, PedigreeBox } from './PedigreeBox';
 import { useParentLinker } from './useParentLinker';
 
 const BOX_GAP = SPACING.xs;
@@ -24,15 +25,11 @@ const MIN_BOX_WIDTH = 106;
 const [DEFAULT_GENERATION_COUNT] = GENERATION_COUNTS;
 
 /** The columns share the screen's width, and scroll sideways where that would make them too narrow. */
-function useChartLayout(generationCount: number): { boxWidth: number; isScrollable: boolean } {
+function useBoxWidth(generationCount: number): number {
   const { textScale } = useTheme();
   const availableWidth = useWindowDimensions().width - 2 * CONTENT_PADDING.paddingHorizontal;
   const fittingWidth = (availableWidth + BOX_GAP) / generationCount - BOX_GAP;
-  const minWidth = MIN_BOX_WIDTH * textScale;
-  return {
-    boxWidth: Math.max(minWidth, fittingWidth),
-    isScrollable: fittingWidth < minWidth,
-  };
+  return Math.max(MIN_BOX_WIDTH * textScale, Math.floor(fittingWidth));
 }
 
 interface PedigreeChartProps {
@@ -45,13 +42,18 @@ export function PedigreeChart({ title, tree, suggestions }: PedigreeChartProps):
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useStackNavigation();
+  const openHorse = useOpenHorse();
   const showMenu = useShowMenu();
   const { addAncestor, openPicker, pickerSheet } = useParentLinker();
   const [generationCount, setGenerationCount] = useState<number>(DEFAULT_GENERATION_COUNT);
-  const { boxWidth, isScrollable } = useChartLayout(generationCount);
+  const [isGenerationSheetOpen, setIsGenerationSheetOpen] = useState(false);
+  const [contentWidth, setContentWidth] = useState(0);
+  const isScrollable = contentWidth > Math.ceil(useWindowDimensions().width);
+  const boxWidth = useBoxWidth(generationCount);
+  const formatGenerationCount = (count: number): string => t('pedigree:chart.generations', { count });
 
   function openSlot({ role, offspring, horse, name }: PedigreeSlot): void {
-    if (horse) return navigation.push('HorseDetail', { horseId: horse.id });
+    if (horse) return openHorse(horse.id);
     if (!offspring) return;
     const target = { role, offspring: [offspring] };
     if (name === null) return openPicker(target);
@@ -72,13 +74,29 @@ export function PedigreeChart({ title, tree, suggestions }: PedigreeChartProps):
     });
   }
 
+  /** `generation` is that of the parents. A name-only slot has to become a horse before it can have any. */
+  function renderParents(slot: PedigreeSlot, generation: number): ReactElement | null {
+    if (slot.horse) return renderSlots(slot.parents, generation);
+    // Each further generation of placeholders would double the chart's height.
+    if (slot.name === null) return generation > DEFAULT_GENERATION_COUNT ? null : renderSlots(slot.parents, generation);
+    const label = t('pedigree:chart.addParents');
+    return (
+      <AddBox
+        label={label}
+        accessibilityLabel={`${slot.name}: ${label}`}
+        width={boxWidth}
+        onPress={() => openSlot(slot)}
+      />
+    );
+  }
+
   function renderSlots(slots: PedigreeSlot[], generation: number): ReactElement {
     return (
       <View style={styles.pair}>
         {slots.map((slot) => (
           <View key={slot.role} style={styles.branch}>
             <PedigreeBox slot={slot} width={boxWidth} onPress={() => openSlot(slot)} />
-            {generation < generationCount && renderSlots(slot.parents, generation + 1)}
+            {generation < generationCount && renderParents(slot, generation + 1)}
           </View>
         ))}
       </View>
@@ -86,13 +104,10 @@ export function PedigreeChart({ title, tree, suggestions }: PedigreeChartProps):
   }
 
   return (
-    <Section title={title}>
-      <SegmentedControl<number>
-        label={t('pedigree:chart.generationsLabel')}
-        options={createOptions(GENERATION_COUNTS, (count) => t('pedigree:chart.generations', { count }))}
-        value={generationCount}
-        onChange={setGenerationCount}
-      />
+    <Section
+      title={title}
+      action={{ label: formatGenerationCount(generationCount), onPress: () => setIsGenerationSheetOpen(true) }}
+    >
       {isScrollable && (
         <AppText variant="caption" color="secondaryText">
           {t('pedigree:chart.scrollHint')}
@@ -101,6 +116,7 @@ export function PedigreeChart({ title, tree, suggestions }: PedigreeChartProps):
       <ScrollView
         horizontal
         alwaysBounceHorizontal={false}
+        onContentSizeChange={(width) => setContentWidth(width)}
         style={styles.scroller}
         contentContainerStyle={styles.chart}
       >
@@ -110,6 +126,15 @@ export function PedigreeChart({ title, tree, suggestions }: PedigreeChartProps):
         {t('pedigree:chart.hint')}
       </AppText>
       {pickerSheet}
+      {isGenerationSheetOpen && (
+        <OptionSheet<number>
+          label={t('pedigree:chart.generationsLabel')}
+          options={createOptions(GENERATION_COUNTS, formatGenerationCount)}
+          value={generationCount}
+          onChange={setGenerationCount}
+          onClose={() => setIsGenerationSheetOpen(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -5,13 +5,13 @@ import { ListRow } from '@/components/lists/ListRow';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { describeSharedAncestor } from '@/i18n/pedigreeLabels';
 import type { SharedAncestor } from '@/models/pedigree/pedigree';
-import { useStackNavigation } from '@/screens/routes';
+import { useOpenHorse } from '@/screens/horses/useOpenHorse';
 
 const INITIAL_ROW_COUNT = 3;
 
 export function SharedAncestorList({ ancestors }: { ancestors: SharedAncestor[] }): ReactElement | null {
   const localization = useLocalization();
-  const navigation = useStackNavigation();
+  const openHorse = useOpenHorse();
   if (ancestors.length === 0) return null;
   return (
     <ListCard initialRowCount={INITIAL_ROW_COUNT}>
@@ -21,7 +21,7 @@ export function SharedAncestorList({ ancestors }: { ancestors: SharedAncestor[] 
           tile={{ icon: 'star', tone: 'warning' }}
           title={localization.t('pedigree:inbreeding.sharedAncestor', { name: ancestor.horse.name })}
           subtitle={describeSharedAncestor(localization, ancestor)}
-          onPress={() => navigation.push('HorseDetail', { horseId: ancestor.horse.id })}
+          onPress={() => openHorse(ancestor.horse.id)}
         />
       ))}
     </ListCard>

@@ -26,6 +26,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 
 import { getInbreedingTone, RISK_TONES } from './riskTones';
+import { useOpenPlanner } from './useOpenPlanner';
 
 const INITIAL_ROW_COUNT = 15;
 
@@ -66,6 +67,7 @@ function StallionRow({ item, onPress }: { item: RankedStallion; onPress: () => v
 export function StallionRanking({ mareId }: { mareId: string }): ReactElement {
   const { t } = useLocalization();
   const navigation = useStackNavigation();
+  const openPlanner = useOpenPlanner();
   const rankingQuery = useRankedStallions(mareId);
 
   function renderGroups(ranking: RankedStallion[]): ReactElement[] {
@@ -80,7 +82,7 @@ export function StallionRanking({ mareId }: { mareId: string }): ReactElement {
             <StallionRow
               key={item.stallion.id}
               item={item}
-              onPress={() => navigation.push('MatingPlanner', { mareId, stallionId: item.stallion.id })}
+              onPress={() => openPlanner({ mareId, stallionId: item.stallion.id, rankedMareId: mareId })}
             />
           ))}
         </ListCard>

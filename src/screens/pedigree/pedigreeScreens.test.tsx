@@ -42,15 +42,18 @@ describe('pedigree screen', () => {
     expect(screen.getByRole('button', { name: 'Dam of Bella: Luna' })).toBeOnTheScreen();
   });
 
-  it('turns a name-only parent into an ancestor with slots of its own', async () => {
-    await insertMare(database, { sireName: 'Orion' });
-    await openMenuItem('Pedigree');
+  it.each(['Sire of Bella: Orion · Name only', 'Orion: Add parents'])(
+    'gives a name-only parent slots of its own through "%s"',
+    async (buttonName) => {
+      await insertMare(database, { sireName: 'Orion' });
+      await openMenuItem('Pedigree');
 
-    await pressButton('Sire of Bella: Orion · Name only');
-    await pressButton('Add “Orion” as an ancestor');
+      await pressButton(buttonName);
+      await pressButton('Add “Orion” as an ancestor');
 
-    expect(screen.getByRole('button', { name: 'Sire of Orion: Add sire' })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: 'Sire of Orion: Add sire' })).toBeOnTheScreen();
+    },
+  );
 
   it('lets the user choose between horses of the same name', async () => {
     await insertMare(database, { sireName: 'Orion' });
@@ -92,6 +95,16 @@ describe('mating planner', () => {
     await pressButton('Link to Orion');
 
     expect(screen.getByLabelText('Inbreeding of the foal: At least 12.5%')).toBeOnTheScreen();
+  });
+
+  it('returns to the ranking that opened it instead of stacking another', async () => {
+    await insertPair(database);
+    await openPlanWithComet();
+
+    await pressButton('Compare stallions');
+    await pressButton('Back');
+
+    expect(screen.getByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
   });
 
   it('asks for the mare when it starts from a stallion', async () => {

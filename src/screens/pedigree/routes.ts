@@ -1,5 +1,6 @@
 export type PedigreeRoutes = {
   Pedigree: { horseId: string };
-  MatingPlanner: { mareId?: string; stallionId?: string };
+  /** `rankedMareId` is the mare of the stallion ranking that opened this screen. */
+  MatingPlanner: { mareId?: string; stallionId?: string; rankedMareId?: string };
   GeneticTestsEditor: { horseId: string };
 };
