@@ -28,7 +28,7 @@ describe('colours', () => {
     ['Name,Farbe', 'black', 'black'],
     ['Nombre,Capa', 'bayo', 'dun'],
     ['Nome,Mantello', 'baio', 'bay'],
-    ['Nom,Robe', 'isabelle', 'dun'],
+    ['Nom,Robe', 'isabelle', 'buckskin'],
     ['Name,Farbe', 'Isabelle', 'palomino'],
     ['Name,Colour', 'Isabelle', 'Isabelle'],
     ['Name,Colour', 'RYZKA', 'chestnut'],

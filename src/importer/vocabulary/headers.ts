@@ -109,9 +109,9 @@ export const HEADER_INDEX = createTermIndex<ColumnTarget>({
     de: 'UELN, Lebensnummer, Lebensnr, Registriernummer, Registrierungsnummer, Passnummer',
     fr: "UELN, n° UELN, SIRE, n° SIRE, numéro SIRE, numéro d'enregistrement, numéro d'identification",
     es: 'UELN, registro, número de registro, nº registro, nº de registro, pasaporte',
-    it: 'UELN, numero di registrazione, numero di registro, matricola, passaporto',
+    it: 'UELN, numero di registrazione, numero di iscrizione, numero di registro, matricola, passaporto',
     pl: 'UELN, numer rejestracyjny, nr rejestracyjny, numer paszportu, nr paszportu',
-    sv: 'UELN, registreringsnummer, regnr, passnummer',
+    sv: 'UELN, registreringsnummer, registreringsnr, regnr, passnummer',
   },
   dnaProfile: {
     cs: 'DNA, DNA profil, profil DNA',
