@@ -22,12 +22,10 @@ interface PlanSectionProps {
   items: readonly PlanItem[];
   /** Null for a plan that takes no new items. */
   owner: PlanOwner | null;
-  /** Replaces the advice below the items. */
-  hint?: string;
   children?: ReactNode;
 }
 
-export function PlanSection({ title, items, owner, hint, children }: PlanSectionProps): ReactElement {
+export function PlanSection({ title, items, owner, children }: PlanSectionProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useStackNavigation();
   // The limit never grows, so that checking an item does not move the rows under the user's finger.
@@ -56,9 +54,9 @@ export function PlanSection({ title, items, owner, hint, children }: PlanSection
           ))}
         </ListCard>
       )}
-      {(hint !== undefined || hasOpenDefaults) && (
+      {hasOpenDefaults && (
         <AppText variant="detail" color="secondaryText">
-          {hint ?? t('care:plan.vetAdvice')}
+          {t('care:plan.vetAdvice')}
         </AppText>
       )}
       {children}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { EmptySection } from '@/components/states/EmptyState';
 import { QueryView } from '@/components/states/QueryView';
 import { usePlanItems } from '@/hooks/care';
@@ -16,12 +17,12 @@ export function PregnancyPlan({ covering }: { covering: Covering }): ReactElemen
     <QueryView query={usePlanItems(owner)}>
       {(items) =>
         (items.length > 0 || covering.pregnancyState === 'confirmed') && (
-          <PlanSection
-            title={t('care:plan.pregnancyTitle')}
-            items={items}
-            owner={isOpen ? owner : null}
-            hint={covering.pregnancyState === 'unknown' ? t('care:plan.afterConfirmation') : undefined}
-          >
+          <PlanSection title={t('care:plan.pregnancyTitle')} items={items} owner={isOpen ? owner : null}>
+            {covering.pregnancyState === 'unknown' && (
+              <AppText variant="detail" color="secondaryText">
+                {t('care:plan.afterConfirmation')}
+              </AppText>
+            )}
             {items.length === 0 && <EmptySection message={t('care:plan.empty')} />}
           </PlanSection>
         )
