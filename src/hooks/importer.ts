@@ -34,8 +34,8 @@ export function useStoredIdentities(): UseQueryResult<StoredIdentity[]> {
 }
 
 export function useLastImport(): UseQueryResult<ImportReceipt | null> {
-  const { fileStore } = useServices();
-  return useDatabaseQuery(['lastImport'], (database) => getLastImport(database, fileStore));
+  const services = useServices();
+  return useDatabaseQuery(['lastImport'], (database) => getLastImport(database, services));
 }
 
 export function useImportCommands(): ImportCommands {
@@ -65,6 +65,6 @@ export function useImportCommands(): ImportCommands {
     pickSheet,
     openSheet,
     importHorses: (input) => importHorses(database, services, input),
-    undoImport: (receipt) => undoImport(database, fileStore, receipt),
+    undoImport: (receipt) => undoImport(database, services, receipt),
   };
 }

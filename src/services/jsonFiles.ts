@@ -20,6 +20,6 @@ export async function readJsonFile<Value>(
   }
 }
 
-export function saveJsonFile({ fileStore }: JsonFileServices, path: string, value: unknown): Promise<void> {
+export function saveJsonFile({ fileStore }: Pick<Services, 'fileStore'>, path: string, value: unknown): Promise<void> {
   return fileStore.writeBytes(path, new TextEncoder().encode(JSON.stringify(value)));
 }

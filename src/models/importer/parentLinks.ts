@@ -1,9 +1,9 @@
 import { groupItems } from '../collections';
 import { isBirthOrderPossible } from '../horses/birthDate';
 import { PARENT_SEXES, type ParentRole } from '../horses/horse';
+import { collectLineage, findCycleCandidates } from '../pedigree/ancestrySearch';
 import { createSearchKey } from '../searchText';
 import type { HorseIdentity, ImportedHorse, ImportRow, ProblemKind } from './importRow';
-import { collectLineage, findCycleCandidates } from './lineage';
 
 interface Link {
   parentId: string | null;

@@ -1,4 +1,5 @@
 import type { HorseDraft } from '@/models/horses/horseForm';
+import { saveJsonFile } from '@/services/jsonFiles';
 import type { PhotoPickResult, PhotoSource } from '@/services/PhotoPicker';
 import type { Services } from '@/services/Services';
 
@@ -14,7 +15,7 @@ export async function pickPhotoKeepingDraft(
 ): Promise<PhotoPickResult> {
   // An earlier pick is left out: it is a temporary file, which the next launch deletes.
   const draft: HorseDraft = { horseId, values: { ...values, photo: undefined } };
-  await fileStore.writeBytes(DRAFT_PATH, new TextEncoder().encode(JSON.stringify(draft)));
+  await saveJsonFile({ fileStore }, DRAFT_PATH, draft);
   try {
     return await photoPicker.pickPhoto(source);
   } finally {

@@ -1,9 +1,11 @@
-import { hasAncestryCycle, type ParentLinks } from '@/models/backup/ancestryCycle';
 import { type BackupHeader, createRefusal } from '@/models/backup/backupFormat';
+import { findCycleCandidates } from '@/models/pedigree/ancestrySearch';
 
 import { countRowsByTable, listReferencedPaths } from '../tableContents';
 import { queryNumber } from '../tableRows';
 import type { StagingArea } from './stagingArea';
+
+type ParentRow = [id: string, sireId: string | null, damId: string | null];
 
 function assertCount(subject: string, expectedCount: number | undefined, actualCount: number | undefined): void {
   if (expectedCount !== actualCount) {
@@ -32,10 +34,14 @@ async function assertReferences({ connection }: StagingArea): Promise<void> {
   if (violationCount > 0) {
     throw createRefusal('brokenReference', `Expected 0 foreign key violations, found ${violationCount}`);
   }
-  const links = await connection.query(
+}
+
+async function assertAcyclicAncestry({ connection }: StagingArea): Promise<void> {
+  const rows = (await connection.query(
     'SELECT id, sireId, damId FROM horses WHERE coalesce(sireId, damId) IS NOT NULL',
-  );
-  if (hasAncestryCycle(links as ParentLinks[])) {
+  )) as ParentRow[];
+  const parentsById = new Map(rows.map(([id, sireId, damId]) => [id, { sireId, damId }]));
+  if (findCycleCandidates(parentsById).size > 0) {
     throw createRefusal('ancestryCycle', 'Expected acyclic sireId and damId links, found a cycle');
   }
 }
@@ -45,4 +51,5 @@ export async function assertConsistentBackup(area: StagingArea, header: BackupHe
   await assertRowCounts(area, header);
   await assertFileCounts(area, header);
   await assertReferences(area);
+  await assertAcyclicAncestry(area);
 }

@@ -1,3 +1,4 @@
+import { createBackupText, restoreBackupText } from '@test/factories/backup';
 import { insertCovering } from '@test/factories/breeding';
 import { insertFoal, insertMare } from '@test/factories/horses';
 import { previewFile, readFixture } from '@test/factories/importer';
@@ -106,7 +107,29 @@ describe('importHorses', () => {
 
     await expect(importFile(device, 'Name,Sex\nVega,Mare')).rejects.toThrow('disk is full');
 
-    expect((await getLastImport(device.database, device.services.fileStore))?.horseIds).toHaveLength(4);
+    expect((await getLastImport(device.database, device.services))?.horseIds).toHaveLength(4);
+  });
+});
+
+describe('getLastImport', () => {
+  it('returns null when writing the receipt was interrupted', async () => {
+    const device = await createTestDevice();
+    await importFile(device);
+
+    await device.services.fileStore.writeBytes('importer/last-import.json', new Uint8Array());
+
+    expect(await getLastImport(device.database, device.services)).toBeNull();
+  });
+
+  it('returns null after a backup from before the import is restored', async () => {
+    const device = await createTestDevice();
+    await insertMare(device.database, { name: 'Vega' });
+    const backupText = await createBackupText(device);
+    await importFile(device);
+
+    await restoreBackupText(device, backupText);
+
+    expect(await getLastImport(device.database, device.services)).toBeNull();
   });
 });
 
@@ -115,7 +138,7 @@ describe('undoImport', () => {
     const device = await createTestDevice();
     const receipt = await importFile(device);
     device.services.clock.setNow('2026-01-24T09:00');
-    return { ...device, runUndo: () => undoImport(device.database, device.services.fileStore, receipt) };
+    return { ...device, runUndo: () => undoImport(device.database, device.services, receipt) };
   }
 
   it('restores the previous data exactly', async () => {
@@ -124,7 +147,7 @@ describe('undoImport', () => {
     const expectedRows = await readAllRows(device.database);
     const receipt = await importFile(device, LONG_CSV);
 
-    await undoImport(device.database, device.services.fileStore, receipt);
+    await undoImport(device.database, device.services, receipt);
 
     expect(await readAllRows(device.database)).toEqual(expectedRows);
   });
@@ -166,11 +189,30 @@ describe('undoImport', () => {
     expect(await stable.runUndo()).toEqual({ deletedCount: 3, keptCount: 0 });
   });
 
+  it('deletes only the imported horses after a later backup is restored', async () => {
+    const stable = await createImportedStable();
+    await insertMare(stable.database, { name: 'Vega' });
+    await restoreBackupText(stable, await createBackupText(stable));
+
+    await stable.runUndo();
+
+    expect(await listNames(stable)).toEqual(['Vega']);
+  });
+
+  it('stays available when its commit fails', async () => {
+    const stable = await createImportedStable();
+    stable.services.faults.failWhen((operation) => operation === 'COMMIT');
+
+    await expect(stable.runUndo()).rejects.toThrow('disk is full');
+
+    expect((await getLastImport(stable.database, stable.services))?.horseIds).toHaveLength(4);
+  });
+
   it('leaves nothing to undo', async () => {
     const stable = await createImportedStable();
 
     await stable.runUndo();
 
-    expect(await getLastImport(stable.database, stable.services.fileStore)).toBeNull();
+    expect(await getLastImport(stable.database, stable.services)).toBeNull();
   });
 });

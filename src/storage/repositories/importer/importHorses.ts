@@ -1,7 +1,7 @@
 import { type Horse, horseSchema } from '@/models/horses/horse';
 import type { ImportReceipt } from '@/models/importer/importReceipt';
 import type { ImportedHorse } from '@/models/importer/importRow';
-import type { Services } from '@/services/Services';
+import type { JsonFileServices } from '@/services/jsonFiles';
 import type { SqlValue } from '@/services/SqlDriver';
 import type { Database, Session } from '@/storage/database';
 
@@ -54,7 +54,7 @@ function createHorseRow(horse: ImportedHorse, idsByTemporaryId: ReadonlyMap<stri
 /** Adds the horses of a preview in one transaction, and records the receipt with which it can be undone. */
 export async function importHorses(
   database: Database,
-  { fileStore, logger }: Pick<Services, 'fileStore' | 'logger'>,
+  services: JsonFileServices,
   { fileName, horses }: ImportInput,
 ): Promise<ImportReceipt> {
   const receipt = await database.write(async (session) => {
@@ -73,8 +73,8 @@ export async function importHorses(
     return { fileName, importedAt, horseIds: [...idsByTemporaryId.values()] };
   });
   // The import is committed, and the returned receipt still allows an undo, so this failure is not the caller's.
-  await writeReceipt(fileStore, receipt).catch((error: unknown) =>
-    logger.logError('Writing the import receipt', error),
+  await writeReceipt(services, receipt).catch((error: unknown) =>
+    services.logger.logError('Writing the import receipt', error),
   );
   return receipt;
 }

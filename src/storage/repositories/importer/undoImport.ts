@@ -1,6 +1,6 @@
 import type { ImportReceipt, UndoResult } from '@/models/importer/importReceipt';
-import { collectLineage } from '@/models/importer/lineage';
-import type { FileStore } from '@/services/FileStore';
+import { collectLineage } from '@/models/pedigree/ancestrySearch';
+import type { JsonFileServices } from '@/services/jsonFiles';
 import type { Database, Session } from '@/storage/database';
 import { listHorseReferences } from '@/storage/repositories/horses/horseReferences';
 import { queryRows } from '@/storage/rows';
@@ -18,7 +18,7 @@ async function listReferencedHorseIds(session: Session): Promise<string[]> {
 }
 
 /** Deletes the imported horses, except those edited or given a record since, and the ancestors of any remaining horse. */
-export function undoImport(database: Database, fileStore: FileStore, receipt: ImportReceipt): Promise<UndoResult> {
+function deleteImportedHorses(database: Database, receipt: ImportReceipt): Promise<UndoResult> {
   return database.write(async (session) => {
     const rows = await queryRows<[string, string | null, string | null, string]>(
       session,
@@ -34,7 +34,17 @@ export function undoImport(database: Database, fileStore: FileStore, receipt: Im
     await session.connection.query('DELETE FROM horses WHERE id IN (SELECT value FROM json_each(?))', [
       JSON.stringify(deletedIds),
     ]);
-    await deleteReceipt(fileStore);
     return { deletedCount: deletedIds.length, keptCount: importedIds.length - deletedIds.length };
   });
+}
+
+/** The receipt is deleted after the commit, so that a failed undo can be repeated. */
+export async function undoImport(
+  database: Database,
+  { fileStore, logger }: JsonFileServices,
+  receipt: ImportReceipt,
+): Promise<UndoResult> {
+  const result = await deleteImportedHorses(database, receipt);
+  await deleteReceipt(fileStore).catch((error: unknown) => logger.logError('Deleting the import receipt', error));
+  return result;
 }

@@ -1,6 +1,4 @@
-import type { Horse } from '../horses/horse';
-
-export type ParentsById = ReadonlyMap<string, Pick<Horse, 'sireId' | 'damId'>>;
+import type { ParentsById } from './ancestryGraph';
 
 function listParentIds(parentsById: ParentsById, id: string): string[] {
   const parents = parentsById.get(id);
