@@ -53,7 +53,7 @@ export function buildPreview(source: PreviewSource, { today, storedHorses, choic
   const horseRows = table.rows.filter(({ cells }) => !isFooterRow(cells, table.headerCells.length));
   const dateColumns = columns.filter(({ target }) => target === 'birthDate' || target === 'birthYear');
   const dateTexts = listColumnValues(horseRows, dateColumns);
-  const dateOrder = decideDateOrder(dateTexts, { today, headerLanguages, chosenOrder: choices.dateOrder });
+  const dateOrder = decideDateOrder(dateTexts, { today, chosenOrder: choices.dateOrder });
   const sexTexts = listColumnValues(horseRows, columnsByTarget.get('sex'));
   const sexTerms = listSexTermQuestions(sexTexts, headerLanguages, choices);
   const context: RowContext = {

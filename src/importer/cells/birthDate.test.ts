@@ -100,10 +100,14 @@ describe('day and month order', () => {
     });
   });
 
-  it.each(['Nom,Naissance\nAmber,03/04/2015', 'Name,Born\nAmber,3.4.2015'])(
-    'shows day first as a changeable default for %j',
+  it.each(['Nom,Naissance\nAmber,03/04/2015', 'Jméno,Datum narození\nAmber,03-04-2015'])(
+    'asks whatever the header language of %j',
     async (text) => {
-      expect((await previewFile(text)).questions.dateOrder?.answer).toBe('dayFirst');
+      expect((await previewFile(text)).questions.dateOrder?.answer).toBeNull();
     },
   );
+
+  it('shows day first as a changeable default for dotted dates', async () => {
+    expect((await previewFile('Name,Born\nAmber,3.4.2015')).questions.dateOrder?.answer).toBe('dayFirst');
+  });
 });

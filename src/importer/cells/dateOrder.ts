@@ -1,12 +1,10 @@
 import type { IsoDate } from '@/models/dates';
 import { DATE_ORDERS, type DateOrder, type DateOrderQuestion } from '@/models/importer/importPreview';
-import type { Language } from '@/models/settings/settings';
 
 import { parseOrderedDate } from './birthDate';
 
 interface DateOrderContext {
   today: IsoDate;
-  headerLanguages: readonly Language[];
   chosenOrder: DateOrder | undefined;
 }
 
@@ -17,10 +15,7 @@ interface DateOrderDecision {
 }
 
 /** Decides the order of day, month and year for the values of one column. */
-export function decideDateOrder(
-  texts: readonly string[],
-  { today, headerLanguages, chosenOrder }: DateOrderContext,
-): DateOrderDecision {
+export function decideDateOrder(texts: readonly string[], { today, chosenOrder }: DateOrderContext): DateOrderDecision {
   const readings = texts
     .map((text) => ({
       text,
@@ -38,11 +33,12 @@ export function decideDateOrder(
   const ambiguousReading = readings.find((reading) => new Set(orders.map((order) => reading[order])).size > 1);
   if (!ambiguousReading) return { order: orders[0] ?? null, question: null };
 
-  // Only English is written month first, and never with dots. The preview still shows this default as a question.
+  // No locale writes the month first with dots; the preview still shows this default as a question. The header's
+  // language proves nothing, because a spreadsheet program exports dates in its own locale.
   const isDayFirstByConvention =
     consistentOrders.includes('dayFirst') &&
     !consistentOrders.includes('yearFirst') &&
-    (!headerLanguages.includes('en') || readings.every(({ text }) => /^\d+\./.test(text)));
+    readings.every(({ text }) => /^\d+\./.test(text));
   const answer = chosenOrder ?? (isDayFirstByConvention ? 'dayFirst' : null);
   const options = orders.map((order) => ({ order, date: ambiguousReading[order] }));
   return { order: answer, question: { example: ambiguousReading.text, options, answer } };

@@ -5,8 +5,11 @@ import type { ParsedCell } from './parsedCell';
 
 const SCIENTIFIC_NOTATION = /^(\d)(?:[.,](\d+))?E\+?(\d\d)$/i;
 
-/** 14 digits whose country code lost its zero: Argentina, Australia, Austria, Belgium, Bosnia or Brazil. */
-const MISSING_LEADING_ZERO = /^(32|36|40|56|70|76)\d{12}$/;
+/**
+ * 14 digits whose country code lost its zero: Argentina, Australia, Austria, Belgium or Brazil. Bosnia (070) is left
+ * out, because a Slovak (703) or Slovenian (705) number that lacks another digit starts the same.
+ */
+const MISSING_LEADING_ZERO = /^(32|36|40|56|76)\d{12}$/;
 
 /** Undoes what a spreadsheet does to a long number, where no digit was lost. */
 export function parseMicrochip(text: string): ParsedCell<string> {
