@@ -100,11 +100,12 @@ function suggestBalance(contract: ContractWithPayments): PaymentSuggestion | nul
   return balance > 0 ? createPaymentSuggestion(contract, balance) : null;
 }
 
-/** Returns the income to suggest for a sold horse, or null when it is already recorded. */
-export function suggestSaleIncome({ horseId, activeContract, unlinkedIncome }: HorseSale): PaymentSuggestion | null {
-  if (activeContract) return suggestBalance(activeContract);
-  const isRecorded = unlinkedIncome.some((transaction) => !transaction.isDeposit);
-  return isRecorded ? null : { type: 'income', category: 'foalSale', horseId };
+/**
+ * Returns the income to suggest for a sold horse, or null when its contract is paid. Without a contract there is no
+ * price, so earlier income cannot prove that the sale is paid.
+ */
+export function suggestSaleIncome({ horseId, activeContract }: HorseSale): PaymentSuggestion | null {
+  return activeContract ? suggestBalance(activeContract) : { type: 'income', category: 'foalSale', horseId };
 }
 
 /** Lists the horse's sale income that no balance includes: unlinked, or not in the active contract's currency. */
