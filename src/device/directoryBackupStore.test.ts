@@ -59,6 +59,14 @@ it('refuses a provider whose URIs hide file names', async () => {
   await expect(chooseDirectory(directory)).rejects.toMatchObject({ code: 'backup:errors.directoryUnsupported' });
 });
 
+it('lists a file at the root of a memory card without the volume id', async () => {
+  await chooseDirectory(new Directory('content://storage/tree/1A2B-3C4D:'));
+
+  mockFiles.set('content://storage/tree/1A2B-3C4D:/1A2B-3C4D:1.json', Buffer.of(1));
+
+  expect(await store.list()).toEqual([{ fileName: '1.json', sizeBytes: 1, uploadProblem: null }]);
+});
+
 it('downloads what it saved', async () => {
   await chooseDirectory();
   await saveFile('1.json');

@@ -11,12 +11,17 @@ const DIRECTORY_URI_PATH = 'state/backup-directory.json';
 const INCOMPLETE_MARKER_PATH = 'state/incomplete-copy.json';
 const PROBE_FILE_STEM = 'Foalio-write-test';
 
+/** `name` derives from the URI, so at the root of a volume it starts with the volume, as in "primary:Backups". */
+function getEntryName({ name }: Directory | File): string {
+  return name.replace(/^.*:/, '');
+}
+
 function listDirectoryFiles(directory: Directory): File[] {
   return directory.list().filter((entry) => entry instanceof File);
 }
 
 function findFile(directory: Directory, fileName: string | null): File | undefined {
-  return listDirectoryFiles(directory).find(({ name }) => name === fileName);
+  return listDirectoryFiles(directory).find((file) => getEntryName(file) === fileName);
 }
 
 async function pickDirectory(): Promise<Directory | null> {
@@ -28,10 +33,10 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-/** `File.name` derives from the URI. Where a provider uses opaque URIs, backups could not be listed or pruned. */
+/** Where a provider uses opaque URIs, backups could not be listed or pruned. */
 function assertNamesAreVisible(directory: Directory): void {
   const probeFile = directory.createFile(`${PROBE_FILE_STEM}.txt`, 'text/plain');
-  const { name } = probeFile;
+  const name = getEntryName(probeFile);
   probeFile.delete();
   if (name.startsWith(PROBE_FILE_STEM)) return;
   throw new DomainError('backup:errors.directoryUnsupported', `Expected name ${PROBE_FILE_STEM}, received ${name}`);
@@ -60,8 +65,7 @@ export function createDirectoryBackupStore(services: JsonFileServices): External
     async getLocation() {
       const directory = await findDirectory();
       if (!directory) return { kind: 'directory', status: 'notChosen', directoryName: null };
-      // The name of a top-level directory starts with its volume, as in "primary:Backups".
-      const directoryName = directory.name.replace(/^.*:/, '') || null;
+      const directoryName = getEntryName(directory) || null;
       return { kind: 'directory', status: directory.exists ? 'available' : 'unavailable', directoryName };
     },
     async chooseDirectory() {
@@ -81,8 +85,8 @@ export function createDirectoryBackupStore(services: JsonFileServices): External
     async list() {
       const incompleteFileName = await readIncompleteFileName();
       return listDirectoryFiles(await requireDirectory())
-        .filter(({ name }) => name.endsWith('.json') && name !== incompleteFileName)
-        .map(({ name, size }) => ({ fileName: name, sizeBytes: size, uploadProblem: null }));
+        .filter((file) => file.name.endsWith('.json') && getEntryName(file) !== incompleteFileName)
+        .map((file) => ({ fileName: getEntryName(file), sizeBytes: file.size, uploadProblem: null }));
     },
     async download(fileName) {
       const file = findFile(await requireDirectory(), fileName);

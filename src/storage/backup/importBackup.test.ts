@@ -6,6 +6,7 @@ import {
   readAllData,
   restoreBackupText,
 } from '@test/factories/backup';
+import { insertAttachment, PDF_BYTES } from '@test/factories/documents';
 import { insertMare } from '@test/factories/horses';
 import { createStableArbitrary, insertRandomStable } from '@test/factories/randomStable';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
@@ -103,6 +104,18 @@ describe('a round trip', () => {
     source.services.fileStore.files.set(source.photoPath, new Uint8Array(1_700_000).fill(7));
 
     expect(await transferToNewDevice(source)).toEqual(await readAllData(source));
+  });
+
+  it('keeps an attachment of exactly 20 MB', async () => {
+    const source = await createDeviceWithMare();
+    const target = await createTestDevice();
+    const bytes = new Uint8Array(20_000_000);
+    bytes.set(PDF_BYTES);
+    const { path } = await insertAttachment(source, source.mare.id, bytes);
+
+    await restoreBackupText(target, await createBackupText(source));
+
+    expect(Buffer.compare(await target.services.fileStore.readBytes(path), bytes)).toBe(0);
   });
 
   it('keeps the rows of a backup whose photo was missing', async () => {

@@ -1,10 +1,15 @@
 import { createBackupText, createDeviceWithMare } from '@test/factories/backup';
 import { insertMare } from '@test/factories/horses';
+import { createTestDevice } from '@test/testDevice';
 
 import { BACKUP_SCHEMA_VERSION } from '@/models/backup/backupFormat';
 import migrationScripts from '@/storage/migrations/scripts.json';
 
 import { writeBackup } from './writeBackup';
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
 
 it('has one schemaVersion per migration, as docs/backup-format.md requires', () => {
   expect(BACKUP_SCHEMA_VERSION).toBe(migrationScripts.length);
@@ -42,6 +47,17 @@ it('neither blocks nor includes a write that happens while it runs', async () =>
     insertMare(device.database, { name: 'Vega' }).then(() => openWriter(path));
 
   expect(await createBackupText(device)).not.toContain('Vega');
+});
+
+it('writes without a timer, which a locked Android phone stops, when it has no progress listener', async () => {
+  const { services } = await createTestDevice();
+  let elapsedMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 1000));
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+
+  await writeBackup(services, 'outbox/backup.json');
+
+  expect(setTimeoutSpy).not.toHaveBeenCalled();
 });
 
 it('reports a missing photo', async () => {

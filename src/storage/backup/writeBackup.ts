@@ -100,12 +100,14 @@ async function writeDocument(
   const estimatedBytes = await estimateBackupSize(fileStore, header, paths);
   await assertFreeSpace(fileStore, estimatedBytes);
 
-  const countProgress = createProgressCounter(estimatedBytes, onProgress);
+  // Android stops timers once the phone is locked, so an automatic backup must not wait for the counter's timer.
+  // Reading each batch and file already yields to the event loop.
+  const countProgress = onProgress && createProgressCounter(estimatedBytes, onProgress);
   const encoder = new TextEncoder();
   const writer = await fileStore.openWriter(outputPath);
   async function writeText(text: string): Promise<void> {
     await writer.writeChunk(encoder.encode(text));
-    await countProgress(text.length);
+    await countProgress?.(text.length);
   }
 
   try {
