@@ -68,7 +68,7 @@ describe('failures', () => {
   it('loads a list after a retry', async () => {
     const { services, database } = await createTestDevice();
     await insertMare(database);
-    services.faults.failWhen((operation) => operation.startsWith('SELECT id, name, sex'));
+    services.faults.failWhen((operation) => operation.includes('FROM horses'));
     await launchApp(services);
     await screen.findByText('Could not load this');
     services.faults.clearFaults();

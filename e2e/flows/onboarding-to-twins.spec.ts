@@ -34,7 +34,8 @@ test('a new user goes from onboarding to twins', async ({ app, page }) => {
   await app.pressControl('radio', 'Colt');
   await expect(page.getByRole('radio', { name: 'Colt' })).toBeChecked();
   await app.pressButton('Finish foaling');
-  await expect(page.getByText('Comet × Bella')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Sire.*Comet/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Dam.*Bella/ })).toBeVisible();
 
   await page.reload();
   await expect(page.getByRole('button', { name: /^Bella’s foal \d{4} \(\d\), (Filly|Colt)/ })).toHaveCount(2);

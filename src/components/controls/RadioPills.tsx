@@ -16,6 +16,8 @@ export function RadioPills<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Four options wrap as two and two, never as three and one.
+  const widthStyle = options.length === 4 ? styles.halfWidth : null;
   const radioButtons = options.map((option) => {
     const isSelected = option.value === value;
     return {
@@ -28,7 +30,7 @@ export function RadioPills<Value extends string>({
       ),
       size: 16,
       color: isSelected ? colors.onPrimary : colors.secondaryText,
-      containerStyle: { ...getChipStyle(colors, isSelected), ...styles.button },
+      containerStyle: { ...getChipStyle(colors, isSelected), ...styles.button, ...widthStyle },
       onPress: () => onChange(option.value),
     };
   });
@@ -45,5 +47,6 @@ export function RadioPills<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexWrap: 'wrap', gap: 6 },
+  halfWidth: { minWidth: '45%' },
   button: { flexGrow: 1, marginHorizontal: 0, marginVertical: 0, paddingHorizontal: SPACING.sm },
 });

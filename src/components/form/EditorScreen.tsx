@@ -58,6 +58,7 @@ export function EditorScreen<Values extends FieldValues, Result>(
   const disableDiscardGuard = useDiscardGuard(isDirty);
   // The buttons stay on screen during the closing transition.
   const [isClosing, setIsClosing] = useState(false);
+  const [saveBarHeight, setSaveBarHeight] = useState(0);
 
   useEffect(() => {
     if (!props.keepsToast) hideToast();
@@ -105,7 +106,7 @@ export function EditorScreen<Values extends FieldValues, Result>(
 
   return (
     <StackScreen hasCloseButton title={props.title}>
-      <FormContent>
+      <FormContent stickyBarHeight={saveBarHeight}>
         {props.children}
         {onDelete && (
           <Button
@@ -116,7 +117,10 @@ export function EditorScreen<Values extends FieldValues, Result>(
           />
         )}
       </FormContent>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => setSaveBarHeight(nativeEvent.layout.height)}
+      >
         <BottomBar>
           {secondarySave && (
             <Button

@@ -7,11 +7,17 @@ import { SPACING } from '@/theme/tokens';
 import { CONTENT_PADDING } from '../layout/ScrollContent';
 import { ScrollToFieldContext } from './Field';
 
-/** Keeps the focused input above the save bar, which sits on top of the keyboard. */
-const KEYBOARD_CLEARANCE = 120;
+/** Leaves room for the hint or error below the focused input. */
+const INPUT_CLEARANCE = 44;
+
+interface FormContentProps {
+  /** The height of a bar that sits on top of the keyboard. */
+  stickyBarHeight?: number;
+  children: ReactNode;
+}
 
 /** A scrolling page that keeps the focused input and the first invalid field in view. */
-export function FormContent({ children }: { children: ReactNode }): ReactElement {
+export function FormContent({ stickyBarHeight = 0, children }: FormContentProps): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -23,7 +29,11 @@ export function FormContent({ children }: { children: ReactNode }): ReactElement
   }, []);
 
   return (
-    <KeyboardAwareScrollView ref={scrollViewRef} bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={stickyBarHeight + INPUT_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+    >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       </View>

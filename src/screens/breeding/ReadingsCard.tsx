@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { Button } from '@/components/controls/Button';
@@ -52,24 +53,24 @@ export function ReadingsCard({
 
   return (
     <Card isRaised>
-      <Row justify="space-between">
-        <Row>
-          {READING_KINDS.map((option) => (
-            <Chip
-              key={option}
-              role="tab"
-              label={t(`breeding:readings.kinds.${option}`)}
-              isSelected={option === kind}
-              onPress={() => setKind(option)}
-            />
-          ))}
-        </Row>
-        <IconButton
-          isTonal
-          icon="plus"
-          label={t(`breeding:readings.add.${kind}`)}
-          onPress={() => navigation.navigate('ReadingEditor', routeParams)}
-        />
+      <Row>
+        {READING_KINDS.map((option) => (
+          <Chip
+            key={option}
+            role="tab"
+            label={t(`breeding:readings.kinds.${option}`)}
+            isSelected={option === kind}
+            onPress={() => setKind(option)}
+          />
+        ))}
+        <View style={styles.addButton}>
+          <IconButton
+            isTonal
+            icon="plus"
+            label={t(`breeding:readings.add.${kind}`)}
+            onPress={() => navigation.navigate('ReadingEditor', routeParams)}
+          />
+        </View>
       </Row>
       {latest ? (
         <TimeSeriesChart
@@ -108,3 +109,7 @@ export function ReadingsCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: { flexGrow: 1, alignItems: 'flex-end' },
+});

@@ -37,7 +37,7 @@ const PREVIEW_HORSE: HorseListItem = {
 
 export function OnboardingScreen(): ReactElement {
   const { t, today } = useLocalization();
-  const { isCompact } = useTheme();
+  const { colors, isCompact } = useTheme();
   const updateSettings = useUpdateSettings();
   const { runAction } = useAction();
   const { primary, onPrimary, tones } = LIGHT_PALETTE;
@@ -73,7 +73,7 @@ export function OnboardingScreen(): ReactElement {
         </FieldFrame>
         {isCompact && restoreButton}
       </ScrollContent>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isCompact && { borderTopWidth: 1, borderTopColor: colors.divider }]}>
         <Button
           label={t('common:onboarding.start')}
           onPress={() => runAction(() => updateSettings({ isOnboarded: true }))}

@@ -91,7 +91,7 @@ it('takes a typed name as a parent', async () => {
   await pressButton('Use “Baron”');
   await pressButton('Save horse');
 
-  expect(screen.getByText('Baron × ?')).toBeOnTheScreen();
+  expect(screen.getByText('Baron')).toBeOnTheScreen();
 });
 
 it('finds a breed without its accents', async () => {
