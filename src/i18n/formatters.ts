@@ -1,4 +1,5 @@
 import { getLocalDate, getYear, type Instant, type IsoDate } from '@/models/dates';
+import { memoizeByArguments } from '@/models/memoize';
 
 export interface Formatters {
   /** "4 Feb 2026" */
@@ -21,23 +22,13 @@ interface FormatterSettings {
   uses24HourClock: boolean | null;
 }
 
-/** Creating an Intl formatter costs far more than using one, so each set of options is created once. */
-function memoizeByOptions<Options, Format>(createFormat: (options: Options) => Format): (options: Options) => Format {
-  const formats = new Map<string, Format>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const format = formats.get(key) ?? createFormat(options);
-    formats.set(key, format);
-    return format;
-  };
-}
-
+/** Creating an Intl formatter costs far more than using one, so each is created once per set of options. */
 export function createFormatters({ locale, today, uses24HourClock }: FormatterSettings): Formatters {
   // A formatter keeps the time zone it was created in. Passing it local fields as UTC stays right after travel.
-  const getDateFormat = memoizeByOptions(
+  const getDateFormat = memoizeByArguments(
     (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
   );
-  const getNumberFormat = memoizeByOptions(
+  const getNumberFormat = memoizeByArguments(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
   );
 
