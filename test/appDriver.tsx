@@ -1,6 +1,7 @@
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { Role } from 'react-native';
+import initSqlJs from 'sql.js';
 
 import { App } from '@/App';
 
@@ -16,6 +17,8 @@ export async function flushUpdates() {
 }
 
 export async function launchApp(services: FakeServices) {
+  // sql.js compiles once, in real time. The timeouts below run on fake timers and could expire before it is ready.
+  await initSqlJs();
   render(<App services={services} />);
   await flushUpdates();
   await screen.findAllByRole('heading');
