@@ -14,6 +14,7 @@ export type ErrorCode =
   | 'common:errors.futureDate'
   | 'common:errors.databaseTooNew'
   | 'common:errors.required'
+  | 'common:errors.invalidValue'
   | BreedingErrorCode
   | CareErrorCode
   | FinancesErrorCode

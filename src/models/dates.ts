@@ -1,4 +1,5 @@
 // Metro does not remove unused exports, so importing from 'date-fns' would evaluate all of its modules at startup.
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 
@@ -39,6 +40,11 @@ export function isLastDayOfMonth(date: IsoDate): boolean {
 
 export function addMinutes(instant: Instant, minuteCount: number): Instant {
   return new Date(Date.parse(instant) + minuteCount * MILLISECONDS_PER_MINUTE).toISOString();
+}
+
+/** Keeps the local time of day, also across a clock change. */
+export function addLocalDays(instant: Instant, dayCount: number): Instant {
+  return addDays(instant, dayCount).toISOString();
 }
 
 export function countMinutesBetween(start: Instant, end: Instant): number {

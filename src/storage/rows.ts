@@ -54,19 +54,30 @@ export function requireRow<Row>([row]: readonly Row[], id: string): Row {
 
 /** Inserts `values` under a new id when `id` is undefined, otherwise updates that row. Returns the row's id. */
 export async function saveRow<Table extends TableWithId>(
-  { orm, createId }: Session,
+  session: Session,
   table: Table,
   id: string | undefined,
   values: Omit<Table['$inferInsert'], 'id'>,
 ): Promise<string> {
   const untypedTable: TableWithId = table;
   if (id === undefined) {
-    const newId = createId();
-    await orm.insert(untypedTable).values({ ...values, id: newId });
+    const newId = session.createId();
+    await session.orm.insert(untypedTable).values({ ...values, id: newId });
     return newId;
   }
-  requireRow(await orm.update(untypedTable).set(values).where(eq(table.id, id)).returning({ id: table.id }), id);
+  await updateRow(session, untypedTable, id, values);
   return id;
+}
+
+/** Sets the columns in `changes` on the row of `table` with `id`, or throws `recordNotFound`. */
+export async function updateRow<Table extends TableWithId>(
+  { orm }: Session,
+  table: Table,
+  id: string,
+  changes: Partial<Table['$inferInsert']>,
+): Promise<void> {
+  const untypedTable: TableWithId = table;
+  requireRow(await orm.update(untypedTable).set(changes).where(eq(table.id, id)).returning({ id: table.id }), id);
 }
 
 export function deleteRow(database: Database, table: TableWithId, id: string): Promise<void> {

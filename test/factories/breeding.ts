@@ -10,6 +10,7 @@ import { getFoaling } from '@/storage/repositories/foaling/foalingQueries';
 import { setFoalCount, startFoaling, updateBirth } from '@/storage/repositories/foaling/foalings';
 import { getHorse } from '@/storage/repositories/horses/horses';
 
+import { createTestDevice } from '../testDevice';
 import { insertMare, insertStallion } from './horses';
 
 export const formatTestFoalName: FoalNameFormatter = ({ damName, year }) => `${damName} ${year}`;
@@ -39,6 +40,12 @@ export async function insertPregnancy(database: Database, date = '2025-03-01') {
   const { id: coveringId } = await insertCovering(database, { mareId: mare.id, stallionId: stallion.id, date });
   await confirmCovering(database, { coveringId, confirmedDate: addCalendarDays(date, 16) });
   return { mare, stallion, covering: await getCovering(database, coveringId) };
+}
+
+/** Returns a device with Bella in her foaling window, at 03:00 on 23 January 2026. */
+export async function createMareAtTerm() {
+  const device = await createTestDevice('2026-01-23T03:00');
+  return { ...device, coveringId: (await insertPregnancy(device.database)).covering.id };
 }
 
 /** Starts a live foaling with one or two births. By default each is a filly, born now. */

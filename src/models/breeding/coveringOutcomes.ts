@@ -70,6 +70,16 @@ export function getPreviousOutcome({ pregnancyState, confirmedDate }: Covering):
   return { ...NO_OUTCOME, pregnancyState: 'confirmed', confirmedDate };
 }
 
+export function getFoaledOutcome({ confirmedDate }: Covering, foalingDate: IsoDate): CoveringOutcome {
+  return {
+    ...NO_OUTCOME,
+    pregnancyState: 'foaled',
+    // An old pregnancy is often confirmed with the default date, today, just before its foaling is entered.
+    confirmedDate: confirmedDate && confirmedDate <= foalingDate ? confirmedDate : null,
+    closedDate: foalingDate,
+  };
+}
+
 export function assertNotBeforeCovering(field: string, date: IsoDate, covering: Covering): void {
   if (date < covering.date) {
     const message = `Expected ${field} on or after ${covering.date} for covering ${covering.id}, received ${date}`;

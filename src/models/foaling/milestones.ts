@@ -52,6 +52,20 @@ export function listMilestones(foaling: FoalingWithBirths): Milestone[] {
   }));
 }
 
+/** Returns `foaling` with the milestones of each archived or deleted horse dismissed, because those have no reminders. */
+export function dismissInactiveMilestones(
+  foaling: FoalingWithBirths,
+  activeHorseIds: ReadonlySet<string | null>,
+): FoalingWithBirths {
+  // A foal has no horse until the foaling is finished.
+  const births = foaling.births.map((birth) =>
+    !foaling.isFinished || activeHorseIds.has(birth.foalId)
+      ? birth
+      : { ...birth, standingDismissed: true, colostrumDismissed: true, urinationDismissed: true },
+  );
+  return { ...foaling, births, placentaDismissed: foaling.placentaDismissed || !activeHorseIds.has(foaling.mareId) };
+}
+
 export function isMilestoneOpen({ occurredAt, isDismissed }: Milestone): boolean {
   return occurredAt === null && !isDismissed;
 }

@@ -1,13 +1,22 @@
-import { insertCovering, insertFinishedFoaling } from '@test/factories/breeding';
+import {
+  formatTestFoalName,
+  insertCovering,
+  insertFinishedFoaling,
+  insertFoaling,
+  parseLocalTime,
+} from '@test/factories/breeding';
 import { insertMare } from '@test/factories/horses';
 import { createTestDatabase } from '@test/testDevice';
 
 import { listPastPregnancies } from '@/models/breeding/breedingHistory';
 import { getCoveringStatus } from '@/models/breeding/covering';
 import { calculateFoalingDates } from '@/models/breeding/gestation';
+import { finishFoaling } from '@/storage/repositories/foaling/finishFoaling';
+import { startFoaling } from '@/storage/repositories/foaling/foalings';
 
 import { getBreedingHistory } from './breedingHistory';
 import { closeCovering, confirmCovering, undoCoveringOutcome } from './coveringOutcomes';
+import { getCovering, saveCovering } from './coverings';
 
 const CONFIRMED = { confirmedDate: '2026-06-01' };
 const NOT_PREGNANT = { closeReason: 'notPregnant', date: '2026-06-01', note: '' } as const;
@@ -147,5 +156,56 @@ describe('undoCoveringOutcome', () => {
     await insertFinishedFoaling(database, firstId);
 
     await expect(undoCoveringOutcome(database, firstId)).rejects.toMatchObject({ code: 'breeding:errors.hasFoaling' });
+  });
+});
+
+describe('a foaling in progress', () => {
+  it('closes a confirmed covering of the same heat when it is finished', async () => {
+    const { database, firstId, secondId, listStatuses } = await createCoveredMare('2026-04-10', '2026-04-12');
+    const foaling = await insertFoaling(database, firstId);
+    await confirmCovering(database, { coveringId: secondId, confirmedDate: '2026-04-28' });
+
+    await finishFoaling(database, foaling.id, formatTestFoalName);
+
+    expect(await listStatuses()).toEqual(['foaled', 'sameHeat']);
+  });
+
+  it('cannot be finished while a covering of another heat before the birth is confirmed', async () => {
+    const { database, firstId, secondId } = await createCoveredMare('2026-04-10', '2026-05-01');
+    const foaling = await insertFoaling(database, firstId);
+    await confirmCovering(database, { coveringId: secondId, confirmedDate: '2026-05-16' });
+
+    await expect(finishFoaling(database, foaling.id, formatTestFoalName)).rejects.toMatchObject({
+      code: 'breeding:errors.otherPregnancyConfirmed',
+    });
+  });
+
+  it('keeps a pregnancy from after the birth when it is finished', async () => {
+    const { database, firstId, secondId, listStatuses } = await createCoveredMare('2025-04-10', '2026-04-10');
+    const foaling = await insertFoaling(database, firstId, [{ bornAt: parseLocalTime('2026-03-16T02:00') }]);
+    await confirmCovering(database, { coveringId: secondId, confirmedDate: '2026-04-28' });
+
+    await finishFoaling(database, foaling.id, formatTestFoalName);
+
+    expect(await listStatuses()).toEqual(['foaled', 'confirmed']);
+  });
+
+  it('refuses "not in foal" on its covering', async () => {
+    const { database, firstId } = await createCoveredMare('2026-04-10');
+    await startFoaling(database, firstId);
+
+    await expect(closeCovering(database, { coveringId: firstId, ...NOT_PREGNANT })).rejects.toMatchObject({
+      code: 'breeding:errors.hasFoaling',
+    });
+  });
+
+  it('refuses a covering date after its start', async () => {
+    const { database, firstId } = await createCoveredMare('2026-04-10');
+    await startFoaling(database, firstId, parseLocalTime('2027-03-16T02:00'));
+    const input = { ...(await getCovering(database, firstId)), date: '2027-03-17' };
+
+    await expect(saveCovering(database, input, firstId)).rejects.toMatchObject({
+      code: 'breeding:errors.afterOutcome',
+    });
   });
 });

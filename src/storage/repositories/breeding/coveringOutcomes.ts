@@ -19,6 +19,7 @@ import type { IsoDate } from '@/models/dates';
 import { DomainError } from '@/models/DomainError';
 import { assertNotInFuture, dateSchema } from '@/models/validation';
 import type { Database, Session } from '@/storage/database';
+import { updateRow } from '@/storage/rows';
 import { coverings } from '@/storage/schema';
 
 import { assertHasNoFoaling } from './breedingChecks';
@@ -32,16 +33,12 @@ interface Confirmation {
   otherPregnancyOutcome?: NegativeOutcome;
 }
 
-async function writeOutcome({ orm }: Session, coveringId: string, outcome: CoveringOutcome): Promise<void> {
-  await orm.update(coverings).set(outcome).where(eq(coverings.id, coveringId));
-}
-
 export async function setCoveringOutcome(
   session: Session,
   covering: Covering,
   outcome: CoveringOutcome,
 ): Promise<void> {
-  await writeOutcome(session, covering.id, outcome);
+  await updateRow(session, coverings, covering.id, outcome);
   await syncCoverings(session, covering.mareId);
 }
 
@@ -89,7 +86,7 @@ export function confirmCovering(
       await assertHasNoFoaling(session, other.id);
       // The exact end is unknown. It had happened by the new covering, and not before its own confirmation.
       const date = other.confirmedDate && other.confirmedDate > covering.date ? other.confirmedDate : covering.date;
-      await writeOutcome(session, other.id, getClosedOutcome(other, otherPregnancyOutcome, { date, note: '' }));
+      await updateRow(session, coverings, other.id, getClosedOutcome(other, otherPregnancyOutcome, { date, note: '' }));
     }
     await setCoveringOutcome(session, covering, { ...NO_OUTCOME, pregnancyState: 'confirmed', confirmedDate });
   });

@@ -1,8 +1,8 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 
 import { type Covering, type CoveringInput, coveringInputSchema } from '@/models/breeding/covering';
 import { NO_OUTCOME } from '@/models/breeding/coveringOutcomes';
-import type { IsoDate } from '@/models/dates';
+import { getLocalDate, type IsoDate } from '@/models/dates';
 import { DomainError } from '@/models/DomainError';
 import { HORSE_INPUT_DEFAULTS } from '@/models/horses/horse';
 import { assertNotInFuture } from '@/models/validation';
@@ -10,9 +10,10 @@ import type { Database, Session } from '@/storage/database';
 import { updateFoalParents } from '@/storage/repositories/foaling/foalParents';
 import { getHorse, saveHorse } from '@/storage/repositories/horses/horses';
 import { deleteRow, getRow, saveRow } from '@/storage/rows';
-import { coverings, horses } from '@/storage/schema';
+import { coverings, foalings, horses, planItems } from '@/storage/schema';
 
 import { assertBornBy, assertHasNoFoaling, assertSex } from './breedingChecks';
+import { listSameHeatCoverings } from './mareCoverings';
 import { syncCoverings } from './syncCoverings';
 
 const PARTNER_SEXES = { stallion: 'stallion', donorMare: 'mare' } as const;
@@ -68,9 +69,16 @@ async function resolvePartnerId(
   return horseId;
 }
 
-function assertNotAfterOutcome(date: IsoDate, { id, confirmedDate, closedDate }: Covering): void {
-  const outcomeDate = confirmedDate ?? closedDate;
-  if (outcomeDate !== null && date > outcomeDate) {
+/** The start of a foaling counts as an outcome, also while the foaling is in progress. */
+async function assertNotAfterOutcome(
+  { orm }: Session,
+  date: IsoDate,
+  { id, confirmedDate, closedDate }: Covering,
+): Promise<void> {
+  const [foaling] = await orm.select().from(foalings).where(eq(foalings.coveringId, id));
+  const outcomeDates = [confirmedDate, closedDate, foaling && getLocalDate(foaling.startedAt)];
+  const outcomeDate = outcomeDates.find((candidate) => candidate && candidate < date);
+  if (outcomeDate) {
     throw new DomainError(
       'breeding:errors.afterOutcome',
       `Expected date of covering ${id} on or before ${outcomeDate}, received ${date}`,
@@ -88,7 +96,7 @@ export function saveCovering(database: Database, input: CoveringInput, coveringI
     assertSex('mareId', mare, 'mare');
     assertBornBy('date', values.date, mare);
     assertNotInFuture('date', values.date, session.getToday());
-    if (storedCovering) assertNotAfterOutcome(values.date, storedCovering);
+    if (storedCovering) await assertNotAfterOutcome(session, values.date, storedCovering);
 
     const isTransfer = values.method === 'embryoTransfer';
     const stallionId = await resolvePartnerId(session, 'stallion', values, storedCovering);
@@ -108,11 +116,22 @@ export function saveCovering(database: Database, input: CoveringInput, coveringI
   });
 }
 
+/** The coverings of one heat share a plan, so the items that the user added outlive any one of them. */
+async function transferCustomPlanItems(session: Session, covering: Covering): Promise<void> {
+  const target = (await listSameHeatCoverings(session, covering)).at(-1);
+  if (!target) return;
+  await session.orm
+    .update(planItems)
+    .set({ coveringId: target.id })
+    .where(and(eq(planItems.coveringId, covering.id), isNull(planItems.templateKey)));
+}
+
 export function deleteCovering(database: Database, coveringId: string): Promise<void> {
   return database.write(async (session) => {
-    const { mareId } = await getCovering(session, coveringId);
+    const covering = await getCovering(session, coveringId);
     await assertHasNoFoaling(session, coveringId);
+    await transferCustomPlanItems(session, covering);
     await deleteRow(session, coverings, coveringId);
-    await syncCoverings(session, mareId);
+    await syncCoverings(session, covering.mareId);
   });
 }

@@ -1,5 +1,3 @@
-import { eq, sql } from 'drizzle-orm';
-
 import { getCoveringStatus } from '@/models/breeding/covering';
 import { applyImpliedOutcomes } from '@/models/breeding/coveringOutcomes';
 import { DomainError } from '@/models/DomainError';
@@ -8,13 +6,11 @@ import { syncPregnancyPlans } from '@/storage/repositories/care/syncPlans';
 import { saveRow } from '@/storage/rows';
 import { coverings } from '@/storage/schema';
 
+import { listMareCoverings } from './mareCoverings';
+
 /** Updates everything that derives from the mare's coverings. Every change to a covering ends with this call. */
 export async function syncCoverings(session: Session, mareId: string): Promise<void> {
-  const storedCoverings = await session.orm
-    .select()
-    .from(coverings)
-    .where(eq(coverings.mareId, mareId))
-    .orderBy(sql`rowid`);
+  const storedCoverings = await listMareCoverings(session, mareId);
   const confirmedCount = storedCoverings.filter(({ pregnancyState }) => pregnancyState === 'confirmed').length;
   if (confirmedCount > 1) {
     throw new DomainError(

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, notExists } from 'drizzle-orm';
 
 import type { Treatment } from '@/models/care/healthRecord';
 import {
@@ -13,15 +13,15 @@ import {
 import { DomainError } from '@/models/DomainError';
 import { dateSchema } from '@/models/validation';
 import type { Database, Session } from '@/storage/database';
-import { deleteRow, getRow, saveRow } from '@/storage/rows';
-import { planItems } from '@/storage/schema';
+import { deleteRow, getRow, saveRow, updateRow } from '@/storage/rows';
+import { mareExams, planItems } from '@/storage/schema';
 
 import { assertRecordDate } from './datedRecords';
 import { deleteHealthRecord, writeHealthRecord } from './healthRecords';
 import { createPlanCondition, syncPlan } from './syncPlans';
 
 async function updatePlanItem(session: Session, item: PlanItem, changes: Partial<PlanItem>): Promise<void> {
-  await session.orm.update(planItems).set(changes).where(eq(planItems.id, item.id));
+  await updateRow(session, planItems, item.id, changes);
   await syncPlan(session, item);
 }
 
@@ -41,15 +41,16 @@ export function getPlanItem(database: Database, itemId: string): Promise<PlanIte
   return getRow(database, planItems, itemId);
 }
 
-/** Lists the visible items of one plan in order of due date. */
+/** Lists the visible items of one plan in order of due date. The next check of a mare exam belongs to no plan. */
 export function listPlanItems(database: Database, owner: PlanOwner): Promise<PlanItem[]> {
-  return database.read(({ orm }) =>
-    orm
+  return database.read(({ orm }) => {
+    const owningExams = orm.select().from(mareExams).where(eq(mareExams.nextCheckItemId, planItems.id));
+    return orm
       .select()
       .from(planItems)
-      .where(and(createPlanCondition(owner), inArray(planItems.state, VISIBLE_PLAN_STATES)))
-      .orderBy(planItems.dueDate, planItems.templateKey, planItems.title),
-  );
+      .where(and(createPlanCondition(owner), inArray(planItems.state, VISIBLE_PLAN_STATES), notExists(owningExams)))
+      .orderBy(planItems.dueDate, planItems.templateKey, planItems.title);
+  });
 }
 
 /** Creates an item, or updates the one with `itemId`. A new date reopens an item that is not done. Returns its id. */

@@ -251,3 +251,14 @@ describe('the plan of a confirmed pregnancy', () => {
     expect(await listDueDates(database, mareId)).toEqual([]);
   });
 });
+
+it('keeps a custom item when a later covering of the same heat is deleted', async () => {
+  const { database, mareId, covering } = await createCoveredMare();
+  const item = { kind: 'vet', templateKey: null, title: 'Ovulation check', dueDate: '2026-04-20' } as const;
+  await savePlanItem(database, { ...item, horseId: mareId, coveringId: covering.id });
+  const laterCovering = await insertCovering(database, { mareId, date: '2026-04-03' });
+
+  await deleteCovering(database, laterCovering.id);
+
+  expect(await listDueDates(database)).toEqual(['2026-04-15', '2026-04-20']);
+});

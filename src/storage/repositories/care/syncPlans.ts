@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
 import { getFullBirthDate } from '@/models/care/foalOverview';
 import type { PlanItem, PlanOwner } from '@/models/care/planItem';
@@ -7,8 +7,9 @@ import { FOAL_TEMPLATE_KEYS } from '@/models/care/planTemplates';
 import { schedulePregnancyPlans } from '@/models/care/pregnancyPlan';
 import { DomainError } from '@/models/DomainError';
 import type { Database, Session } from '@/storage/database';
+import { listMareCoverings } from '@/storage/repositories/breeding/mareCoverings';
 import { deleteRow, getRow, saveRow } from '@/storage/rows';
-import { coverings, horses, planItems } from '@/storage/schema';
+import { horses, planItems } from '@/storage/schema';
 
 export function createPlanCondition({ horseId, coveringId }: PlanOwner): SQL | undefined {
   return and(
@@ -35,11 +36,7 @@ async function updatePlanItems(
 }
 
 export async function syncPregnancyPlans(session: Session, mareId: string): Promise<void> {
-  const mareCoverings = await session.orm
-    .select()
-    .from(coverings)
-    .where(eq(coverings.mareId, mareId))
-    .orderBy(sql`rowid`);
+  const mareCoverings = await listMareCoverings(session, mareId);
   await updatePlanItems(session, and(eq(planItems.horseId, mareId), isNotNull(planItems.coveringId)), (items) =>
     schedulePregnancyPlans(mareCoverings, items, { today: session.getToday(), createId: session.createId }),
   );

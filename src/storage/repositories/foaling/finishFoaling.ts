@@ -1,16 +1,16 @@
-import { eq } from 'drizzle-orm';
-
 import type { Covering } from '@/models/breeding/covering';
-import { NO_OUTCOME } from '@/models/breeding/coveringOutcomes';
-import { getLocalDate, getYear } from '@/models/dates';
+import { getFoaledOutcome, NO_OUTCOME } from '@/models/breeding/coveringOutcomes';
+import { getLocalDate, getYear, type IsoDate } from '@/models/dates';
 import { DomainError } from '@/models/DomainError';
 import { type Birth, listBirthTimes } from '@/models/foaling/foaling';
 import { HORSE_INPUT_DEFAULTS } from '@/models/horses/horse';
 import type { Database, Session } from '@/storage/database';
-import { setCoveringOutcome } from '@/storage/repositories/breeding/coveringOutcomes';
+import { findOtherPregnancy, setCoveringOutcome } from '@/storage/repositories/breeding/coveringOutcomes';
 import { getCovering } from '@/storage/repositories/breeding/coverings';
+import { listSameHeatCoverings } from '@/storage/repositories/breeding/mareCoverings';
 import { startFoalPlan } from '@/storage/repositories/care/syncPlans';
 import { getHorse, saveHorse, updateHorseColumns } from '@/storage/repositories/horses/horses';
+import { updateRow } from '@/storage/rows';
 import { births, foalings } from '@/storage/schema';
 
 import { getFoaling } from './foalingQueries';
@@ -47,9 +47,21 @@ async function createFoalFromBirth(
     birthDate,
     isFoal: true,
   });
-  await session.orm.update(births).set({ foalId }).where(eq(births.id, birth.id));
+  await updateRow(session, births, birth.id, { foalId });
   await startFoalPlan(session, foalId);
   return foalId;
+}
+
+/** A mare is not in foal after foaling, so no covering from before `foalingDate` may stay confirmed. */
+async function closeOtherPregnancy(session: Session, covering: Covering, foalingDate: IsoDate): Promise<void> {
+  const other = await findOtherPregnancy(session, covering);
+  if (!other || other.date >= foalingDate) return;
+  if (!(await listSameHeatCoverings(session, covering)).some(({ id }) => id === other.id)) {
+    const message = `Expected no other confirmed covering before foalingDate ${foalingDate}, found ${other.id}`;
+    throw new DomainError('breeding:errors.otherPregnancyConfirmed', message);
+  }
+  // It is the same pregnancy. Without an outcome of its own, the foaling closes it as `sameHeat`.
+  await setCoveringOutcome(session, other, NO_OUTCOME);
 }
 
 /** Creates the live foals with their plans, once, and sets the covering to `foaled`. Returns the ids of the foals. */
@@ -76,16 +88,14 @@ export function finishFoaling(
       await updateHorseColumns(session, secondFoalId, { twinOfId: firstFoalId });
     }
 
+    const { placentaAt } = foaling;
     const [firstBornAt = foaling.startedAt, lastBornAt = firstBornAt] = listBirthTimes(foaling);
-    await session.orm
-      .update(foalings)
-      .set({ isFinished: true, endedAt: foaling.endedAt ?? foaling.placentaAt ?? lastBornAt })
-      .where(eq(foalings.id, foalingId));
-    const closedDate = getLocalDate(firstBornAt);
-    // An old pregnancy is often confirmed with the default date, today, just before its foaling is entered.
-    const confirmedDate =
-      covering.confirmedDate && covering.confirmedDate <= closedDate ? covering.confirmedDate : null;
-    await setCoveringOutcome(session, covering, { ...NO_OUTCOME, pregnancyState: 'foaled', confirmedDate, closedDate });
+    const endedAt = foaling.endedAt ?? (placentaAt && placentaAt > lastBornAt ? placentaAt : lastBornAt);
+    await updateRow(session, foalings, foalingId, { isFinished: true, endedAt });
+
+    const foalingDate = getLocalDate(firstBornAt);
+    await closeOtherPregnancy(session, covering, foalingDate);
+    await setCoveringOutcome(session, covering, getFoaledOutcome(covering, foalingDate));
     return foalIds;
   });
 }

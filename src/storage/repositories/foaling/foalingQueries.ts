@@ -1,12 +1,12 @@
-import { and, asc, desc, eq, getTableColumns, gte, inArray, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
 
 import { addCalendarDays } from '@/models/dates';
 import type { FoalingDetail, FoalingWithBirths } from '@/models/foaling/foaling';
-import { isFoalingActive } from '@/models/foaling/milestones';
+import { dismissInactiveMilestones, isFoalingActive } from '@/models/foaling/milestones';
 import type { Database, Session } from '@/storage/database';
 import { selectLinkedName } from '@/storage/repositories/horses/linkedName';
 import { requireRow } from '@/storage/rows';
-import { births, diaryEntries, foalings } from '@/storage/schema';
+import { births, diaryEntries, foalings, horses } from '@/storage/schema';
 
 /** Exceeds the one day of timers in every time zone. */
 const RECENT_DAYS = 3;
@@ -42,7 +42,19 @@ export function getFoaling(database: Database, foalingId: string): Promise<Foali
   }));
 }
 
-/** Lists foalings in progress, and finished ones that still wait for a milestone. */
+/** Selects the ids of the mares and foals of `candidates` that are not archived. */
+async function selectActiveHorseIds({ orm }: Session, candidates: readonly FoalingWithBirths[]): Promise<Set<string>> {
+  const horseIds = candidates
+    .flatMap((foaling) => [foaling.mareId, ...foaling.births.map(({ foalId }) => foalId)])
+    .filter((id) => id !== null);
+  const rows = await orm
+    .select({ id: horses.id })
+    .from(horses)
+    .where(and(inArray(horses.id, horseIds), isNull(horses.archiveReason)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Lists foalings in progress, and finished ones in which an unarchived horse still waits for a milestone. */
 export function listActiveFoalings(database: Database): Promise<FoalingWithBirths[]> {
   return database.read(async (session) => {
     const isRecent = gte(foalings.endedAt, addCalendarDays(session.getToday(), -RECENT_DAYS));
@@ -50,6 +62,11 @@ export function listActiveFoalings(database: Database): Promise<FoalingWithBirth
       session,
       or(eq(foalings.isFinished, false), and(eq(foalings.isFinished, true), isRecent)),
     );
-    return candidates.filter((foaling) => isFoalingActive(foaling, session.getNow()));
+    if (candidates.length === 0) return [];
+
+    const activeHorseIds = await selectActiveHorseIds(session, candidates);
+    return candidates
+      .map((foaling) => dismissInactiveMilestones(foaling, activeHorseIds))
+      .filter((foaling) => isFoalingActive(foaling, session.getNow()));
   });
 }

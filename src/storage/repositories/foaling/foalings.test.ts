@@ -1,5 +1,11 @@
-import { insertFinishedFoaling, insertFoaling, insertPregnancy, parseLocalTime } from '@test/factories/breeding';
-import { createTestDevice, readAllRows } from '@test/testDevice';
+import {
+  createMareAtTerm,
+  insertFinishedFoaling,
+  insertFoaling,
+  insertPregnancy,
+  parseLocalTime,
+} from '@test/factories/breeding';
+import { readAllRows } from '@test/testDevice';
 
 import { hasTimers, listMilestones } from '@/models/foaling/milestones';
 import { getCovering } from '@/storage/repositories/breeding/coverings';
@@ -7,13 +13,7 @@ import { deleteHorse } from '@/storage/repositories/horses/deleteHorse';
 import { getHorse } from '@/storage/repositories/horses/horses';
 
 import { getFoaling, listActiveFoalings } from './foalingQueries';
-import { deleteFoaling, startFoaling, updateBirth, updateFoaling, updateMilestone } from './foalings';
-
-async function createMareAtTerm() {
-  const device = await createTestDevice('2026-01-23T03:00');
-  const { covering } = await insertPregnancy(device.database);
-  return { ...device, coveringId: covering.id };
-}
+import { deleteFoaling, setFoalCount, startFoaling, updateBirth, updateFoaling, updateMilestone } from './foalings';
 
 describe('startFoaling', () => {
   it('returns the same foaling for a second tap', async () => {
@@ -117,14 +117,53 @@ describe('updateBirth', () => {
     expect((await getFoaling(database, foaling.id)).births[1]?.bornAt).toBe('2026-01-23T02:30:00.000Z');
   });
 
-  it('moves the dates that derive from a corrected birth time', async () => {
+  it('moves the foal’s birth date with a corrected birth time', async () => {
     const { database, coveringId } = await createMareAtTerm();
     const { foaling, foals } = await insertFinishedFoaling(database, coveringId);
 
     await updateBirth(database, foaling.births[0]?.id ?? '', { bornAt: parseLocalTime('2026-01-22T23:30') });
 
     expect((await getHorse(database, foals[0]?.id ?? '')).birthDate).toBe('2026-01-22');
+  });
+
+  it('moves the end of the pregnancy with a corrected birth time', async () => {
+    const { database, coveringId } = await createMareAtTerm();
+    const { foaling } = await insertFinishedFoaling(database, coveringId);
+
+    await updateBirth(database, foaling.births[0]?.id ?? '', { bornAt: parseLocalTime('2026-01-22T23:30') });
+
     expect((await getCovering(database, coveringId)).closedDate).toBe('2026-01-22');
+  });
+});
+
+describe('setFoalCount', () => {
+  it('leaves no trace of a twin that was added by mistake', async () => {
+    const { database, coveringId } = await createMareAtTerm();
+    const foaling = await insertFoaling(database, coveringId);
+    await setFoalCount(database, foaling.id, 2);
+
+    await setFoalCount(database, foaling.id, 1);
+
+    expect(await getFoaling(database, foaling.id)).toEqual(foaling);
+  });
+
+  it('removes the placenta together with the only twin that was born', async () => {
+    const { database, coveringId } = await createMareAtTerm();
+    const foaling = await insertFoaling(database, coveringId, [{ bornAt: null }, {}]);
+    await updateFoaling(database, foaling.id, { placentaAt: foaling.startedAt });
+
+    await setFoalCount(database, foaling.id, 1);
+
+    expect((await getFoaling(database, foaling.id)).placentaAt).toBeNull();
+  });
+
+  it('is refused after finishing, also without a live foal', async () => {
+    const { database, coveringId } = await createMareAtTerm();
+    const { foaling } = await insertFinishedFoaling(database, coveringId, [{ outcome: 'stillborn' }]);
+
+    await expect(setFoalCount(database, foaling.id, 2)).rejects.toMatchObject({
+      code: 'breeding:errors.outcomeAlreadyRecorded',
+    });
   });
 });
 

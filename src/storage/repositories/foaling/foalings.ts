@@ -1,6 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { assertNotBeforeCovering, getPreviousOutcome, NO_OUTCOME } from '@/models/breeding/coveringOutcomes';
+import { getPreviousOutcome, NO_OUTCOME } from '@/models/breeding/coveringOutcomes';
 import { getLocalDate, type Instant, truncateToMinute } from '@/models/dates';
 import { DomainError } from '@/models/DomainError';
 import {
@@ -11,7 +11,7 @@ import {
   type FoalingWithBirths,
   listBirthTimes,
 } from '@/models/foaling/foaling';
-import { assertFoalingTimes } from '@/models/foaling/foalingTimes';
+import { clampMilestoneTime, fitPeriodToBirths } from '@/models/foaling/foalingTimes';
 import type { Milestone } from '@/models/foaling/milestones';
 import type { Database, Session } from '@/storage/database';
 import {
@@ -21,26 +21,11 @@ import {
 } from '@/storage/repositories/breeding/coveringOutcomes';
 import { getCovering } from '@/storage/repositories/breeding/coverings';
 import { getHorse, saveHorse } from '@/storage/repositories/horses/horses';
-import { deleteRow, getRow, saveRow } from '@/storage/rows';
-import { births, coverings, foalings } from '@/storage/schema';
+import { deleteRow, getRow, saveRow, updateRow } from '@/storage/rows';
+import { births, foalings } from '@/storage/schema';
 
 import { getFoaling } from './foalingQueries';
-
-/** Checks the stored times, and moves the covering's foaling date with them. Ends every change to a foaling. */
-async function syncFoalingTimes(session: Session, foalingId: string): Promise<void> {
-  const foaling = await getFoaling(session, foalingId);
-  assertFoalingTimes(foaling, session.getNow());
-  if (foaling.coveringId === null) return;
-
-  assertNotBeforeCovering('startedAt', getLocalDate(foaling.startedAt), await getCovering(session, foaling.coveringId));
-  const [firstBornAt] = listBirthTimes(foaling);
-  if (foaling.isFinished && firstBornAt) {
-    await session.orm
-      .update(coverings)
-      .set({ closedDate: getLocalDate(firstBornAt) })
-      .where(eq(coverings.id, foaling.coveringId));
-  }
-}
+import { changeFoaling, syncFoaling } from './syncFoaling';
 
 function assertHasNoFoals({ id, births: foalingBirths }: FoalingWithBirths): void {
   const foalCount = foalingBirths.filter(({ foalId }) => foalId !== null).length;
@@ -66,27 +51,28 @@ export function startFoaling(database: Database, coveringId: string, pastStarted
       isLive: pastStartedAt === undefined,
     });
     await saveRow(session, births, undefined, { foalingId, position: 1, bornAt: pastStartedAt });
-    await syncFoalingTimes(session, foalingId);
+    await syncFoaling(session, foalingId, session.getNow());
     return foalingId;
   });
 }
 
 export function updateFoaling(database: Database, foalingId: string, changes: FoalingChanges): Promise<void> {
-  return database.write(async (session) => {
-    await session.orm.update(foalings).set(foalingSchema.partial().parse(changes)).where(eq(foalings.id, foalingId));
-    await syncFoalingTimes(session, foalingId);
-  });
+  return changeFoaling(database, foalingId, (session) =>
+    updateRow(session, foalings, foalingId, foalingSchema.partial().parse(changes)),
+  );
 }
 
-/** A birth time before the start of the foaling moves the start. A changed birth time moves the foal's birth date. */
+/** A changed birth time moves the foal's birth date, and where necessary the start and end of the foaling. */
 export function updateBirth(database: Database, birthId: string, changes: BirthChanges): Promise<void> {
   return database.write(async (session) => {
-    const { foalingId, foalId } = await getRow(session, births, birthId);
-    await session.orm.update(births).set(birthSchema.partial().parse(changes)).where(eq(births.id, birthId));
-
+    const { foalingId, foalId, bornAt: previousBornAt } = await getRow(session, births, birthId);
     const { bornAt } = changes;
-    const { startedAt } = await getRow(session, foalings, foalingId);
-    await updateFoaling(session, foalingId, { startedAt: bornAt && bornAt < startedAt ? bornAt : startedAt });
+    await changeFoaling(session, foalingId, async () => {
+      await updateRow(session, births, birthId, birthSchema.partial().parse(changes));
+      if (!bornAt) return;
+      const period = fitPeriodToBirths(await getFoaling(session, foalingId), previousBornAt);
+      await updateRow(session, foalings, foalingId, period);
+    });
     if (bornAt && foalId)
       await saveHorse(session, { ...(await getHorse(session, foalId)), birthDate: getLocalDate(bornAt) }, foalId);
   });
@@ -97,17 +83,32 @@ export function updateMilestone(
   { foalingId, birthId, kind }: Pick<Milestone, 'foalingId' | 'birthId' | 'kind'>,
   { occurredAt, isDismissed = false }: { occurredAt: Instant | null; isDismissed?: boolean },
 ): Promise<void> {
-  const changes = { [`${kind}At`]: occurredAt, [`${kind}Dismissed`]: isDismissed };
-  return birthId === null ? updateFoaling(database, foalingId, changes) : updateBirth(database, birthId, changes);
+  return database.write(async (session) => {
+    const time = clampMilestoneTime(await getFoaling(session, foalingId), { birthId, occurredAt }, session.getNow());
+    const changes = { [`${kind}At`]: time, [`${kind}Dismissed`]: isDismissed };
+    await (birthId === null ? updateFoaling(session, foalingId, changes) : updateBirth(session, birthId, changes));
+  });
+}
+
+async function removeSecondTwin(session: Session, foaling: FoalingWithBirths): Promise<void> {
+  const [first, second] = foaling.births;
+  if (!first || !second) return;
+  await deleteRow(session, births, second.id);
+  // A placenta that precedes the remaining birth belonged to the removed one, and would fail every later change.
+  if (foaling.placentaAt && (first.bornAt === null || foaling.placentaAt < first.bornAt))
+    await updateRow(session, foalings, foaling.id, { placentaAt: null });
 }
 
 /** Adds or removes the second twin of an unfinished foaling. */
 export function setFoalCount(database: Database, foalingId: string, foalCount: 1 | 2): Promise<void> {
   return database.write(async (session) => {
     const foaling = await getFoaling(session, foalingId);
-    assertHasNoFoals(foaling);
+    if (foaling.isFinished) {
+      const message = `Expected isFinished false for foaling ${foalingId}, received true`;
+      throw new DomainError('breeding:errors.outcomeAlreadyRecorded', message);
+    }
     if (foalCount === 1) {
-      await session.orm.delete(births).where(and(eq(births.foalingId, foalingId), eq(births.position, 2)));
+      await removeSecondTwin(session, foaling);
     } else if (foaling.births.length === 1) {
       await saveRow(session, births, undefined, {
         foalingId,

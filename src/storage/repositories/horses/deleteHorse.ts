@@ -1,7 +1,7 @@
 import { isOneOf } from '@/models/collections';
 import { OWN_RECORD_TABLES, type RecordCount } from '@/models/horses/horseDetail';
 import type { Database } from '@/storage/database';
-import { deleteUnreferencedFiles, type FileServices } from '@/storage/photos/storedFiles';
+import { deleteUnreferencedFiles, type FileServices, runWithStoredFilesLock } from '@/storage/photos/storedFiles';
 import { listAttachments } from '@/storage/repositories/documents/attachments';
 import { deleteOrphanedFoalings } from '@/storage/repositories/foaling/orphanedFoalings';
 import { deleteRow } from '@/storage/rows';
@@ -20,9 +20,9 @@ export function countOwnRecords(database: Database, horseId: string): Promise<Re
   });
 }
 
-/** Deletes a horse with its own records and files. Records that merely link to it keep its name as text. */
-export async function deleteHorse(database: Database, services: FileServices, horseId: string): Promise<void> {
-  const filePaths = await database.write(async (session) => {
+/** Returns the paths of the files that the deleted rows referred to. */
+function deleteHorseRows(database: Database, horseId: string): Promise<(string | null)[]> {
+  return database.write(async (session) => {
     const horse = await getHorse(session, horseId);
     const attachments = await listAttachments(session, horseId);
     for (const { tableName, columnName, nameColumnName } of await countHorseReferences(session, horseId)) {
@@ -37,5 +37,11 @@ export async function deleteHorse(database: Database, services: FileServices, ho
     await deleteOrphanedFoalings(session);
     return [horse.photoPath, horse.thumbnailPath, ...attachments.map(({ path }) => path)];
   });
-  await deleteUnreferencedFiles(services, filePaths);
+}
+
+/** Deletes a horse with its own records and files. Records that merely link to it keep its name as text. */
+export function deleteHorse(database: Database, services: FileServices, horseId: string): Promise<void> {
+  return runWithStoredFilesLock(services.fileStore, async () =>
+    deleteUnreferencedFiles(services, await deleteHorseRows(database, horseId)),
+  );
 }

@@ -2,7 +2,7 @@ import { eq, or } from 'drizzle-orm';
 
 import { DomainError } from '@/models/DomainError';
 import { isBirthOrderPossible } from '@/models/horses/birthDate';
-import { type Horse, type HorseInput, PARENT_SEXES, type ParentRole } from '@/models/horses/horse';
+import { type Horse, type HorseInput, PARENT_SEXES, type ParentRole, type Sex } from '@/models/horses/horse';
 import type { Session } from '@/storage/database';
 import { getRow, queryRows } from '@/storage/rows';
 import { horses } from '@/storage/schema';
@@ -60,29 +60,50 @@ export async function assertParentsAreValid(
   await assertParentIsValid(session, 'dam', input, horseId);
 }
 
+async function assertHasNoSexSpecificRecords(session: Session, horseId: string, sex: Sex): Promise<void> {
+  const references = await countHorseReferences(session, horseId);
+  const conflict = references.find(({ columnName }) => SEX_SPECIFIC_COLUMN_NAMES.has(columnName));
+  if (conflict) {
+    const message = `Horse ${horseId} is referenced by ${conflict.tableName}.${conflict.columnName}; sex "${sex}" conflicts`;
+    throw new DomainError('horses:errors.sexHasRecords', message, { field: 'sex' });
+  }
+}
+
+async function assertBornBeforeOffspring({ orm }: Session, horseId: string, birthDate: string): Promise<void> {
+  const offspring = await orm
+    .select({ name: horses.name, birthDate: horses.birthDate })
+    .from(horses)
+    .where(or(eq(horses.sireId, horseId), eq(horses.damId, horseId)));
+  const conflict = offspring.find((foal) => !isBirthOrderPossible(birthDate, foal.birthDate));
+  if (conflict) {
+    const message = `Expected birthDate of horse ${horseId} before ${conflict.birthDate}, received ${birthDate}`;
+    const details = { field: 'birthDate', values: { name: conflict.name } };
+    throw new DomainError('horses:errors.offspringNotYounger', message, details);
+  }
+}
+
+async function assertBornBeforeBreeding(session: Session, horseId: string, birthDate: string): Promise<void> {
+  const [conflict] = await queryRows<[date: string]>(
+    session,
+    `SELECT date FROM coverings WHERE (mareId = ?1 OR stallionId = ?1 OR donorMareId = ?1) AND date < ?2
+     UNION ALL SELECT startDate FROM heatCycles WHERE mareId = ?1 AND startDate < ?2
+     UNION ALL SELECT date FROM mareExams WHERE mareId = ?1 AND date < ?2
+     LIMIT 1`,
+    [horseId, birthDate],
+  );
+  if (conflict) {
+    const message = `Expected birthDate of horse ${horseId} on or before its breeding record of ${conflict[0]}, received ${birthDate}`;
+    throw new DomainError('common:errors.invalidValue', message, { field: 'birthDate' });
+  }
+}
+
 /** Refuses a change of sex or birth date that would make the horse's offspring or breeding records impossible. */
 export async function assertRecordsStayValid(session: Session, storedHorse: Horse, input: HorseInput): Promise<void> {
-  const { id } = storedHorse;
-
-  if ((storedHorse.sex === 'mare') !== (input.sex === 'mare')) {
-    const references = await countHorseReferences(session, id);
-    const conflict = references.find(({ columnName }) => SEX_SPECIFIC_COLUMN_NAMES.has(columnName));
-    if (conflict) {
-      const message = `Horse ${id} is referenced by ${conflict.tableName}.${conflict.columnName}; sex "${input.sex}" conflicts`;
-      throw new DomainError('horses:errors.sexHasRecords', message, { field: 'sex' });
-    }
-  }
-
-  if (storedHorse.birthDate !== input.birthDate) {
-    const offspring = await session.orm
-      .select({ name: horses.name, birthDate: horses.birthDate })
-      .from(horses)
-      .where(or(eq(horses.sireId, id), eq(horses.damId, id)));
-    const conflict = offspring.find(({ birthDate }) => !isBirthOrderPossible(input.birthDate, birthDate));
-    if (conflict) {
-      const message = `Expected birthDate of horse ${id} before ${conflict.birthDate}, received ${input.birthDate}`;
-      const details = { field: 'birthDate', values: { name: conflict.name } };
-      throw new DomainError('horses:errors.offspringNotYounger', message, details);
-    }
+  const { sex, birthDate } = input;
+  if ((storedHorse.sex === 'mare') !== (sex === 'mare'))
+    await assertHasNoSexSpecificRecords(session, storedHorse.id, sex);
+  if (birthDate !== null && birthDate !== storedHorse.birthDate) {
+    await assertBornBeforeOffspring(session, storedHorse.id, birthDate);
+    await assertBornBeforeBreeding(session, storedHorse.id, birthDate);
   }
 }

@@ -1,9 +1,9 @@
-import { insertHeat } from '@test/factories/breeding';
+import { insertHeat, insertPregnancy } from '@test/factories/breeding';
 import { insertFoal, insertMare, insertStallion } from '@test/factories/horses';
 import { createTestDatabase } from '@test/testDevice';
 
 import { getHorseDetail } from './horseDetail';
-import { getHorse, saveHorse } from './horses';
+import { archiveHorse, getHorse, saveHorse } from './horses';
 
 describe('saveHorse', () => {
   it.each([
@@ -139,5 +139,30 @@ describe('parents', () => {
     const foal = await insertFoal(database, { sireId: sire.id, damName: 'Luna' });
 
     expect(await getHorseDetail(database, foal.id)).toMatchObject({ sireName: 'Comet', damName: 'Luna' });
+  });
+});
+
+describe('after a covering on 1 March 2025', () => {
+  it.each([
+    ['mare', { birthDate: '2025-03-02' }, 'common:errors.invalidValue'],
+    ['stallion', { birthDate: '2026' }, 'common:errors.invalidValue'],
+    ['mare', { sex: 'gelding' }, 'horses:errors.sexHasRecords'],
+    ['stallion', { sex: 'mare' }, 'horses:errors.sexHasRecords'],
+  ] as const)('refuses to change the %s to %j', async (role, changes, code) => {
+    const database = await createTestDatabase();
+    const horse = (await insertPregnancy(database))[role];
+
+    await expect(saveHorse(database, { ...horse, ...changes }, horse.id)).rejects.toMatchObject({ code });
+  });
+});
+
+it('refuses an archive date before the birth', async () => {
+  const database = await createTestDatabase();
+  const foal = await insertFoal(database, { birthDate: '2025-05-18' });
+
+  await expect(
+    archiveHorse(database, foal.id, { archiveDate: '2025-05-17', archiveReason: 'sold' }),
+  ).rejects.toMatchObject({
+    code: 'breeding:errors.beforeBirth',
   });
 });

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-
+import { getFullBirthDate } from '@/models/care/foalOverview';
+import { getLocalDate, type IsoDate } from '@/models/dates';
 import {
   type ArchiveInput,
   archiveInputSchema,
@@ -8,15 +8,27 @@ import {
   horseInputSchema,
 } from '@/models/horses/horse';
 import { assertNotInFuture } from '@/models/validation';
-import type { Database } from '@/storage/database';
+import type { Database, Session } from '@/storage/database';
+import { assertBornBy } from '@/storage/repositories/breeding/breedingChecks';
 import { syncFoalPlan } from '@/storage/repositories/care/syncPlans';
-import { getRow, requireRow, saveRow } from '@/storage/rows';
+import { moveFoalingToBirthDate } from '@/storage/repositories/foaling/syncFoaling';
+import { getRow, saveRow, updateRow } from '@/storage/rows';
 import { horses } from '@/storage/schema';
 
 import { assertParentsAreValid, assertRecordsStayValid } from './horseChecks';
 
 export function getHorse(database: Database, horseId: string): Promise<Horse> {
   return getRow(database, horses, horseId);
+}
+
+/** Moves what shares the horse's new `birthDate`: its foal plan, its birth record and its twin. */
+async function propagateBirthDate(session: Session, horseId: string, birthDate: IsoDate): Promise<void> {
+  await syncFoalPlan(session, horseId);
+  const twinBirth = await moveFoalingToBirthDate(session, horseId, birthDate);
+  if (twinBirth?.foalId && twinBirth.bornAt) {
+    const twin = await getHorse(session, twinBirth.foalId);
+    await saveHorse(session, { ...twin, birthDate: getLocalDate(twinBirth.bornAt) }, twin.id);
+  }
 }
 
 /** Creates a horse, or updates the one with `horseId`. Returns its id. */
@@ -38,7 +50,9 @@ export function saveHorse(database: Database, input: HorseInput, horseId?: strin
       createdAt: storedHorse?.createdAt ?? now,
       updatedAt: now,
     });
-    if (storedHorse && storedHorse.birthDate !== values.birthDate) await syncFoalPlan(session, id);
+    const birthDate = getFullBirthDate(values);
+    if (storedHorse && birthDate && birthDate !== storedHorse.birthDate)
+      await propagateBirthDate(session, id, birthDate);
     return id;
   });
 }
@@ -49,20 +63,14 @@ export function updateHorseColumns(
   horseId: string,
   changes: Partial<Omit<Horse, keyof HorseInput | 'id' | 'createdAt' | 'updatedAt'>>,
 ): Promise<void> {
-  return database.write(async ({ orm, getNow }) => {
-    const updatedRows = await orm
-      .update(horses)
-      .set({ ...changes, updatedAt: getNow() })
-      .where(eq(horses.id, horseId))
-      .returning({ id: horses.id });
-    requireRow(updatedRows, horseId);
-  });
+  return database.write((session) => updateRow(session, horses, horseId, { ...changes, updatedAt: session.getNow() }));
 }
 
 export function archiveHorse(database: Database, horseId: string, input: ArchiveInput): Promise<void> {
   return database.write(async (session) => {
     const values = archiveInputSchema.parse(input);
     assertNotInFuture('archiveDate', values.archiveDate, session.getToday());
+    assertBornBy('archiveDate', values.archiveDate, await getHorse(session, horseId));
     await updateHorseColumns(session, horseId, values);
   });
 }

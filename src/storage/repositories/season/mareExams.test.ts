@@ -7,7 +7,9 @@ import { type MareExamInput, mareExamSchema } from '@/models/season/mareExam';
 import type { Database } from '@/storage/database';
 import { getCovering } from '@/storage/repositories/breeding/coverings';
 import { listDueItems, moveDueItem } from '@/storage/repositories/care/dueItems';
-import { listPlanItems, removePlanItem } from '@/storage/repositories/care/planItems';
+import { getFoalOverview } from '@/storage/repositories/care/foalOverview';
+import { removePlanItem } from '@/storage/repositories/care/planItems';
+import { planItems } from '@/storage/schema';
 
 import { deleteMareExam, getMareExamInput, listMareExams, saveMareExam } from './mareExams';
 
@@ -25,7 +27,7 @@ async function updateExam(examId: string, changes: Partial<MareExamInput>) {
 }
 
 function listChecks() {
-  return listPlanItems(database, { horseId: mareId, coveringId: null });
+  return database.read(({ orm }) => orm.select().from(planItems).orderBy(planItems.dueDate));
 }
 
 describe('saveMareExam', () => {
@@ -95,6 +97,10 @@ describe('next check', () => {
     expect(await listDueItems(database)).toMatchObject([
       { horseName: 'Bella', title: 'Mare check', dueDate: '2026-06-12' },
     ]);
+  });
+
+  it('is not part of the mare’s own foal plan', async () => {
+    expect((await getFoalOverview(database, mareId)).planItems).toEqual([]);
   });
 
   it('moves when the exam is edited', async () => {
