@@ -47,6 +47,6 @@ export function RadioPills<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexWrap: 'wrap', gap: 6 },
-  halfWidth: { minWidth: '45%' },
+  halfWidth: { minWidth: '48.5%' },
   button: { flexGrow: 1, marginHorizontal: 0, marginVertical: 0, paddingHorizontal: SPACING.sm },
 });
