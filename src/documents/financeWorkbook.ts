@@ -7,12 +7,15 @@ import { convertToMajorUnits, getMinorDigitCount } from '@/models/finances/money
 import { type CurrencyTotals, sumByType } from '@/models/finances/totals';
 import { type Transaction, TRANSACTION_CATEGORIES, TRANSACTION_TYPES } from '@/models/finances/transaction';
 
+import { applyWorkbookLayout } from './workbookLayout';
+
 /** Day 0 of spreadsheet date serials. */
 const SERIAL_EPOCH = '1899-12-30';
 /** The built-in short date format, which spreadsheet programs show in the reader's locale. */
 const DATE_FORMAT = 'm/d/yy';
 /** In characters. The padding leaves room for grouping and decimals. */
 const COLUMN_WIDTH = { min: 12, max: 60, padding: 6 };
+const HEADER_ROW_NUMBER = 1;
 
 type Row = (CellObject | null)[];
 
@@ -32,7 +35,13 @@ function createAmountCell(amount: number, currency: string): CellObject {
 }
 
 function createSheet(headers: string[], bodyRows: Row[]): WorkSheet {
-  const rows = [headers.map(createTextCell), ...bodyRows];
+  // A header takes the number format of its column, which aligns it with the numbers below.
+  const headerRow = headers.map((header, index): CellObject => ({
+    t: 's',
+    v: header,
+    z: bodyRows.find((row) => row[index])?.[index]?.z,
+  }));
+  const rows = [headerRow, ...bodyRows];
   const sheet = utils.aoa_to_sheet(rows);
   sheet['!cols'] = headers.map((_header, index) => {
     const maxLength = rows.reduce((length, row) => Math.max(length, String(row[index]?.v ?? '').length), 0);
@@ -83,7 +92,7 @@ function createTotalRows(t: Translate, totals: CurrencyTotals): Row[] {
   return [...categoryRows, createRow(t('finances:workbook.total'), totals.income, totals.expense), []];
 }
 
-function createTotalsSheet(t: Translate, totals: readonly CurrencyTotals[]): WorkSheet {
+function createTotalsSheet(t: Translate, rows: Row[]): WorkSheet {
   const headers = [
     t('finances:fields.currency'),
     t('finances:fields.category'),
@@ -91,7 +100,6 @@ function createTotalsSheet(t: Translate, totals: readonly CurrencyTotals[]): Wor
     t('finances:totals.expense'),
     t('finances:workbook.balance'),
   ];
-  const rows = totals.flatMap((currencyTotals) => createTotalRows(t, currencyTotals));
   return createSheet(headers, rows);
 }
 
@@ -100,10 +108,14 @@ export function createFinanceWorkbook(
   t: Translate,
   { year, transactions, totals }: { year: number; transactions: Transaction[]; totals: CurrencyTotals[] },
 ): Uint8Array {
+  const totalRows = totals.flatMap((currencyTotals) => createTotalRows(t, currencyTotals));
+  // An empty row follows each currency's total. Its index in the body is one less than the total's row number.
+  const sumRowNumbers = totalRows.flatMap((row, index) => (row.length === 0 ? [index + 1] : []));
   const workbook = utils.book_new();
   const transactionSheetName = t('finances:workbook.transactionSheet', { year });
   utils.book_append_sheet(workbook, createTransactionSheet(t, transactions), transactionSheetName);
-  utils.book_append_sheet(workbook, createTotalsSheet(t, totals), t('finances:workbook.totalsSheet', { year }));
+  utils.book_append_sheet(workbook, createTotalsSheet(t, totalRows), t('finances:workbook.totalsSheet', { year }));
   // Without the shared string table, xlsx marks text as a formula result.
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }) as ArrayBuffer);
+  const bytes = new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }) as ArrayBuffer);
+  return applyWorkbookLayout(bytes, [[HEADER_ROW_NUMBER], [HEADER_ROW_NUMBER, ...sumRowNumbers]]);
 }
