@@ -14,7 +14,6 @@ export type ErrorCode =
   | 'common:errors.futureDate'
   | 'common:errors.databaseTooNew'
   | 'common:errors.required'
-  | 'common:errors.invalidValue'
   | BreedingErrorCode
   | CareErrorCode
   | FinancesErrorCode

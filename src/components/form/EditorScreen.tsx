@@ -20,6 +20,8 @@ import { useDiscardGuard } from './useDiscardGuard';
 interface EditorScreenProps<Values extends FieldValues, Result> {
   title: string;
   form: UseFormReturn<Values>;
+  /** Makes leaving ask first even while the form still holds its default values. */
+  hasUnsavedDefaults?: boolean;
   saveLabel?: string;
   /** Asks the user about valid values. Resolving to false keeps the editor open without saving. */
   confirmSave?: (values: Values) => Promise<boolean>;
@@ -55,7 +57,7 @@ export function EditorScreen<Values extends FieldValues, Result>(
   const { requestConfirmation } = useDialogs();
   const { runAction, isRunning } = useAction();
   const { isDirty } = useFormState({ control: form.control });
-  const disableDiscardGuard = useDiscardGuard(isDirty);
+  const disableDiscardGuard = useDiscardGuard(isDirty || props.hasUnsavedDefaults === true);
   // The buttons stay on screen during the closing transition.
   const [isClosing, setIsClosing] = useState(false);
   const [saveBarHeight, setSaveBarHeight] = useState(0);

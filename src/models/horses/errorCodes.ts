@@ -4,5 +4,6 @@ export type HorsesErrorCode =
   | 'horses:errors.damIsNotMare'
   | 'horses:errors.parentNotOlder'
   | 'horses:errors.offspringNotYounger'
+  | 'horses:errors.breedingBeforeBirth'
   | 'horses:errors.sexHasRecords'
   | 'horses:errors.invalidBirthYear';

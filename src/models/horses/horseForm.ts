@@ -10,4 +10,6 @@ export type HorseFormValues = z.infer<typeof horseFormSchema>;
 export interface HorseDraft {
   horseId?: string;
   values?: Partial<HorseFormValues>;
+  /** True when the user typed `values` before the system ended the app, as opposed to a prefill. */
+  isInterrupted?: boolean;
 }

@@ -7,6 +7,7 @@ import type { Action } from '@/components/controls/Button';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { useTodoList } from '@/hooks/calendar';
+import { useActiveFoalings } from '@/hooks/foaling';
 import { joinFacts } from '@/i18n/formatters';
 import type { Localization } from '@/i18n/localization';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -51,6 +52,8 @@ export function TodayCard(): ReactElement | null {
   const { colors } = useTheme();
   const navigation = useStackNavigation();
   const { data: todoList, isError } = useTodoList(today);
+  // A mare that is foaling has her own banner.
+  const foalingMareIds = new Set(useActiveFoalings().data?.map(({ mareId }) => mareId));
 
   function openTodoList(): void {
     navigation.navigate('Tabs', { screen: 'Calendar', params: { view: 'todo' } });
@@ -62,7 +65,9 @@ export function TodayCard(): ReactElement | null {
     );
   if (!todoList || isTodoListEmpty(todoList)) return null;
 
-  const foalingWindows = todoList.today.filter((event) => event.kind === 'foalingWindow');
+  const foalingWindows = todoList.today
+    .filter((event) => event.kind === 'foalingWindow')
+    .filter(({ horseId }) => !foalingMareIds.has(horseId));
   const hiddenMareCount = foalingWindows.length - MAX_MARE_COUNT;
   const upcomingCount = todoList.upcoming.length;
   return (

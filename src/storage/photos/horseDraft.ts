@@ -14,7 +14,7 @@ export async function pickPhotoKeepingDraft(
   { horseId, values }: HorseDraft,
 ): Promise<PhotoPickResult> {
   // An earlier pick is left out: it is a temporary file, which the next launch deletes.
-  const draft: HorseDraft = { horseId, values: { ...values, photo: undefined } };
+  const draft: HorseDraft = { horseId, values: { ...values, photo: undefined }, isInterrupted: true };
   await saveJsonFile({ fileStore }, DRAFT_PATH, draft);
   try {
     return await photoPicker.pickPhoto(source);

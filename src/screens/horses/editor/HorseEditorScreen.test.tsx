@@ -129,6 +129,23 @@ it('changes nothing when opened and saved', async () => {
 });
 
 describe('photo', () => {
+  async function relaunchDuringPick() {
+    const device = await openEditorWithBella();
+    device.services.photoPicker.behaviour = 'interrupted';
+    await pressButton('Add photo');
+    await pressButton('Take a photo');
+    await relaunchApp(device.services);
+    return device;
+  }
+
+  it('asks before discarding the values restored after an interrupted pick', async () => {
+    const { services } = await relaunchDuringPick();
+
+    await pressButton('Close');
+
+    expect(services.dialogService.openDialog?.title).toBe('Discard your changes?');
+  });
+
   it('is left out after a refused permission', async () => {
     const { services, database } = await openEditorWithBella();
     services.photoPicker.behaviour = 'denied';
@@ -142,12 +159,8 @@ describe('photo', () => {
   });
 
   it('returns with the typed values after the system ended the app during the pick', async () => {
-    const { services, database } = await openEditorWithBella();
-    services.photoPicker.behaviour = 'interrupted';
-    await pressButton('Add photo');
-    await pressButton('Take a photo');
+    const { database } = await relaunchDuringPick();
 
-    await relaunchApp(services);
     await pressButton('Save horse');
 
     expect(await listAllHorses(database, 'en')).toMatchObject([

@@ -36,6 +36,7 @@ function HorseForm({ horse, draft }: { horse: Horse | null; draft: HorseDraft })
     <EditorScreen
       title={horse ? t('horses:editor.editTitle') : t('horses:editor.newTitle')}
       form={form}
+      hasUnsavedDefaults={draft.isInterrupted}
       saveLabel={t('horses:editor.save')}
       onSave={(values) => saveHorse(values, horse?.id)}
       onSaved={(horseId) => (horse ? navigation.goBack() : navigation.replace('HorseDetail', { horseId }))}

@@ -93,7 +93,7 @@ async function assertBornBeforeBreeding(session: Session, horseId: string, birth
   );
   if (conflict) {
     const message = `Expected birthDate of horse ${horseId} on or before its breeding record of ${conflict[0]}, received ${birthDate}`;
-    throw new DomainError('common:errors.invalidValue', message, { field: 'birthDate' });
+    throw new DomainError('horses:errors.breedingBeforeBirth', message, { field: 'birthDate' });
   }
 }
 

@@ -144,8 +144,8 @@ describe('parents', () => {
 
 describe('after a covering on 1 March 2025', () => {
   it.each([
-    ['mare', { birthDate: '2025-03-02' }, 'common:errors.invalidValue'],
-    ['stallion', { birthDate: '2026' }, 'common:errors.invalidValue'],
+    ['mare', { birthDate: '2025-03-02' }, 'horses:errors.breedingBeforeBirth'],
+    ['stallion', { birthDate: '2026' }, 'horses:errors.breedingBeforeBirth'],
     ['mare', { sex: 'gelding' }, 'horses:errors.sexHasRecords'],
     ['stallion', { sex: 'mare' }, 'horses:errors.sexHasRecords'],
   ] as const)('refuses to change the %s to %j', async (role, changes, code) => {
