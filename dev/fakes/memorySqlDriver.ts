@@ -50,29 +50,29 @@ function copyCommittedRows(source: SqlJsDatabase, target: SqlJsDatabase): void {
   target.run(`PRAGMA main.user_version = ${userVersion}; DETACH source`);
 }
 
-/** Real SQLite, compiled to WebAssembly. */
-export function createMemorySqlDriver(faults: FaultInjector): SqlDriver {
+/** Real SQLite, compiled to WebAssembly. `storedBytes` is the database file that the first connection finds. */
+export function createMemorySqlDriver(faults: FaultInjector, storedBytes?: Uint8Array): SqlDriver {
   let database: SqlJsDatabase | undefined;
 
-  async function createEmptyDatabase(): Promise<SqlJsDatabase> {
-    return new (await sqlJsPromise).Database();
+  async function createSqlJsDatabase(bytes?: Uint8Array): Promise<SqlJsDatabase> {
+    return new (await sqlJsPromise).Database(bytes);
   }
 
   return {
     async openConnection() {
       faults.checkOperation('openConnection');
-      database ??= await createEmptyDatabase();
+      database ??= await createSqlJsDatabase(storedBytes);
       return createConnection(database, faults);
     },
     async openSnapshot() {
       faults.checkOperation('openSnapshot');
-      const snapshot = await createEmptyDatabase();
+      const snapshot = await createSqlJsDatabase();
       if (database) copyCommittedRows(database, snapshot);
       return createDisposableConnection(snapshot, faults);
     },
     async openScratchDatabase() {
       faults.checkOperation('openScratchDatabase');
-      return createDisposableConnection(await createEmptyDatabase(), faults);
+      return createDisposableConnection(await createSqlJsDatabase(), faults);
     },
     async archiveDatabase(archiveName) {
       faults.checkOperation(`archiveDatabase ${archiveName}`);
