@@ -31,7 +31,10 @@ const nativeConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // By default a two-core machine runs every suite in one process, whose memory grows with each suite.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
