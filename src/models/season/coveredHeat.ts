@@ -24,13 +24,13 @@ export function isOngoing({ status }: SeasonCovering): boolean {
   return status === 'unknown' || status === 'confirmed';
 }
 
-function holdsResult({ status }: SeasonCovering): boolean {
+function hasResult({ status }: SeasonCovering): boolean {
   return status !== 'sameHeat';
 }
 
 /** Reduces one mare's coverings to one per heat, in date order. */
 export function listCoveredHeats(coverings: readonly SeasonCovering[]): CoveredHeat[] {
   return groupByHeat(coverings)
-    .map((heat) => heat.findLast(hasConceived) ?? heat.findLast(holdsResult))
+    .map((heat) => heat.findLast(hasConceived) ?? heat.findLast(hasResult))
     .filter((covering) => covering !== undefined);
 }
